@@ -1,0 +1,4 @@
+export * from "./jobs";
+export * from "./piles";
+export * from "./records";
+export * from "./settings";
