@@ -1,0 +1,17 @@
+import type { Unsubscribe } from "../types";
+
+type Listeners<Args extends unknown[]> = {
+  add(listener: (...args: Args) => void): Unsubscribe;
+  emit(...args: Args): void;
+};
+
+export function createListeners<Args extends unknown[]>(): Listeners<Args> {
+  const listeners = new Set<(...args: Args) => void>();
+  return {
+    add(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit: (...args) => listeners.forEach((listener) => listener(...args)),
+  };
+}
