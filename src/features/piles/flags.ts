@@ -1,0 +1,77 @@
+import { sum } from "d3-array";
+
+import { GAP_MS } from "@/lib/limits";
+import { roundTo } from "@/lib/units";
+
+import type { WeighedReading } from "./load";
+import { turnsSeenDespiteReset } from "./rotations";
+import type { Flag, FlagCode, PileEvent, PileRecord } from "./types";
+
+export const POOR_GPS_M = 50;
+
+/** These are worth printing, but cast no doubt on a figure. */
+const REMARKS: readonly FlagCode[] = ["continued", "depthEdited", "poorGps"];
+
+export const castsDoubt = (flag: Flag): boolean => !REMARKS.includes(flag.code);
+
+function silentMsInWindows({ windows }: PileRecord, weighed: readonly WeighedReading[]): number {
+  return sum(weighed, ({ reading }, index) => {
+    const window = windows[reading.windowIndex ?? -1];
+    if (!window) return 0;
+    const silentMs =
+      reading.t - Math.max(window.startedAt, weighed[index - 1]?.reading.t ?? -Infinity);
+    return silentMs >= GAP_MS ? silentMs : 0;
+  });
+}
+
+/** Every doubt about a pile, in the order in which they are shown. */
+export function raiseFlags(
+  record: PileRecord,
+  weighed: readonly WeighedReading[],
+  backedOut: boolean,
+): Flag[] {
+  const { pile, windows, events } = record;
+  const flags: Flag[] = [];
+  function raise(code: FlagCode, applies: boolean, amount?: number): void {
+    if (applies) flags.push(amount === undefined ? { code } : { code, amount });
+  }
+  function raiseIfLogged(code: FlagCode & PileEvent["kind"]): void {
+    raise(
+      code,
+      events.some((event) => event.kind === code),
+    );
+  }
+
+  const inWindow = (entry: WeighedReading): boolean => entry.reading.windowIndex !== null;
+  const lastLoaded = weighed.findLastIndex((entry) => entry.loaded);
+  const afterLoad = lastLoaded < 0 ? [] : weighed.slice(lastLoaded + 1);
+  // Rounded, since a hundred steps of 0.02 do not add up to exactly 2.
+  const outsideTurns = roundTo(
+    sum(weighed, (entry) => (inWindow(entry) ? 0 : entry.loadedTurns)),
+    6,
+  );
+  const unloadedTurns = roundTo(
+    sum(afterLoad.filter(inWindow), (entry) => entry.turns),
+    6,
+  );
+  const seenTurns = turnsSeenDespiteReset(windows);
+  const silentMs = silentMsInWindows(record, weighed);
+  const accuracyM = pile.gpsAccuracyM ?? 0;
+
+  raise("counterReset", seenTurns !== null, seenTurns ?? 0);
+  raiseIfLogged("stoppedWithoutSignal");
+  raise("signalGap", silentMs > 0, silentMs / 1000);
+  raiseIfLogged("sensorChanged");
+  raiseIfLogged("resumed");
+  raiseIfLogged("interrupted");
+  raise("loadOutsideWindow", outsideTurns >= 2, outsideTurns);
+  raise("unloadedTurns", unloadedTurns > 1, unloadedTurns);
+  raise("noStart", windows.length === 0);
+  raise("readingsLost", pile.lostCount > 0, pile.lostCount);
+  raise("backedOut", backedOut);
+  raiseIfLogged("refusal");
+  raiseIfLogged("continued");
+  raiseIfLogged("depthEdited");
+  raise("poorGps", accuracyM > POOR_GPS_M, accuracyM);
+  return flags;
+}

@@ -1,0 +1,63 @@
+import { quantile } from "d3-array";
+
+import { GAP_MS } from "@/lib/limits";
+
+import type { PileEvent, PileRecord, Reading } from "./types";
+
+/** Torque under this share of the pile's working torque is free spinning, not load. */
+export const LOAD_SHARE = 0.05;
+
+/** After these the count does not carry on from the reading before. */
+const COUNTER_BREAKS: readonly PileEvent["kind"][] = ["sensorChanged", "continued", "turnsLeftOut"];
+
+/** A reading, with what the rest of the pile says about it. */
+export type WeighedReading = {
+  reading: Reading;
+  loaded: boolean;
+  /** How far the count rose since the reading before. */
+  turns: number;
+  loadedTurns: number;
+  afterBreak: boolean;
+};
+
+const isTurning = (reading: Reading): boolean => reading.rpm > 0 && reading.torqueNm > 0;
+
+export function weighReadings(record: PileRecord, readings: readonly Reading[]): WeighedReading[] {
+  // The 90th percentile rather than the maximum, so that one spike cannot unload a whole pile.
+  const workingNm = quantile(readings.filter(isTurning), 0.9, (reading) => reading.torqueNm) ?? 0;
+  const isLoaded = (reading: Reading): boolean =>
+    isTurning(reading) && reading.torqueNm >= workingNm * LOAD_SHARE;
+  const breaks = new Set(
+    record.events
+      .filter((event) => COUNTER_BREAKS.includes(event.kind))
+      .map((event) => event.readingSeq),
+  );
+
+  return readings.map((reading, index) => {
+    const afterBreak = breaks.has(reading.seq);
+    const before = afterBreak ? undefined : readings[index - 1];
+    const fromCount =
+      before?.rotationCount ?? record.windows[reading.windowIndex ?? -1]?.startCount ?? Infinity;
+    const turns = Math.max(0, reading.rotationCount - fromCount);
+    const loaded = isLoaded(reading);
+    // Leaving out turns that a gap hid would overstate the advance per turn.
+    const loadedIntoGap =
+      before !== undefined && reading.t - before.t >= GAP_MS && isLoaded(before);
+    return { reading, loaded, turns, loadedTurns: loaded || loadedIntoGap ? turns : 0, afterBreak };
+  });
+}
+
+/** The readings under load within one turn of the last such reading, latest first. */
+export function lastTurn<T extends { rotationCount: number }>(
+  weighed: readonly { reading: T; loaded: boolean; afterBreak?: boolean }[],
+): T[] {
+  const turn: T[] = [];
+  for (let index = weighed.findLastIndex((entry) => entry.loaded); index >= 0; index -= 1) {
+    const { reading, loaded, afterBreak } = weighed[index]!;
+    const turnsBack = (turn[0] ?? reading).rotationCount - reading.rotationCount;
+    if (turnsBack < 0 || turnsBack > 1 + 1e-9) break;
+    if (loaded) turn.push(reading);
+    if (afterBreak) break;
+  }
+  return turn;
+}

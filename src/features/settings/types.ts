@@ -1,0 +1,3 @@
+import type { settings } from "@/db/schema";
+
+export type Settings = Omit<typeof settings.$inferSelect, "id">;
