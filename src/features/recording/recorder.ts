@@ -1,0 +1,159 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { TraceColumn } from "@/features/charts/trace";
+import { touchJob } from "@/features/jobs/repositories/jobRepository";
+import { deriveDepthLog } from "@/features/piles/depthLog";
+import { weighReadings } from "@/features/piles/load";
+import { deletePile, findRecordingPile } from "@/features/piles/repositories/pileRepository";
+import { allReadings, lastReadingTime } from "@/features/piles/repositories/readingRepository";
+import { findRecord, saveCompletedRecord } from "@/features/piles/repositories/recordRepository";
+import { openWindow } from "@/features/piles/rotations";
+import type { DepthRow, PileRecord, Reading } from "@/features/piles/types";
+
+import { blankRecord, type NewPile } from "./drive/drive";
+import { cutOffRecord, finishedRecord } from "./drive/endings";
+import type { Press } from "./drive/step";
+import { openSession, type Opening, type Session } from "./session";
+import type { RecorderParts, RecorderState } from "./types";
+
+export type Recorder = {
+  store: StoreApi<RecorderState>;
+  /** Starts storing at once, even while writes fail. The caller has checked that the ID is free. */
+  begin(pile: NewPile): void;
+  /** Gives whether the press took effect. */
+  press(press: Press): boolean;
+  /** Writes all that waits, and gives whether it is saved. */
+  flush(): Promise<boolean>;
+  /** Rejects while anything is unsaved, and the pile then keeps recording. */
+  finish(): Promise<void>;
+  discard(): Promise<void>;
+  /** Looks for a pile that a crash left recording. */
+  findStranded(): Promise<void>;
+  resumeStranded(): Promise<void>;
+  finishStranded(): Promise<void>;
+  /** Reopens a pile that was finished too soon. */
+  continuePile(pileId: string): Promise<void>;
+  traceColumns(): readonly TraceColumn[];
+  /** The depth log as of the latest mark, START or STOP. */
+  depthRows(): readonly DepthRow[];
+};
+
+/** Made once, outside React, so that a recording outlives its screen and any render error. */
+export function createRecorder(parts: RecorderParts): Recorder {
+  const { db, services } = parts;
+  const { clock } = services;
+  const store = createStore<RecorderState>(() => ({
+    drive: null,
+    beatT: 0,
+    unsavedCount: null,
+    locationUnavailable: false,
+    stranded: null,
+  }));
+  let session: Session | null = null;
+  let depthLog: (Pick<PileRecord, "marks" | "windows"> & { rows: DepthRow[] }) | null = null;
+
+  function open(opening: Opening): void {
+    const stranded = store.getState().stranded?.record;
+    if (session || (stranded && stranded !== opening.record)) {
+      throw new Error("Another pile is recording.");
+    }
+    session = openSession(parts, store, opening);
+  }
+
+  async function complete(
+    before: PileRecord,
+    after: PileRecord,
+    readings: Reading[],
+  ): Promise<void> {
+    await db.transaction(async (tx) => {
+      await saveCompletedRecord(tx, before, after, readings);
+      await touchJob(tx, after.pile.jobId, clock.wallMs());
+    });
+  }
+
+  async function release(): Promise<void> {
+    session = depthLog = null;
+    // The lists are fresh before the screens let go of the pile, so no row shows it still recording.
+    await parts.onPilesChanged();
+    if (!session) store.setState({ drive: null, stranded: null, unsavedCount: null });
+  }
+
+  return {
+    store,
+    begin(pile) {
+      const identity = {
+        id: services.newId(),
+        startedAt: Math.round(clock.wallMs()),
+        timeZone: clock.timeZone(),
+      };
+      open({ record: blankRecord({ ...pile, ...identity }), readings: [], reopenedAs: null });
+    },
+    press(press) {
+      const taken = session?.apply(press) ?? false;
+      const cue = press.kind === "start" || press.kind === "stop" ? press.kind : "tick";
+      services.cues.vibrate(taken ? cue : "refused");
+      void session?.queue.flush();
+      return taken;
+    },
+    flush: async () => session?.queue.flush() ?? true,
+    async finish() {
+      if (!session) return;
+      const { queue, readings } = session;
+      await session.end(async (drive, now) => {
+        if (!(await queue.flush())) throw new Error("Some readings are not saved yet.");
+        await complete(drive.record, finishedRecord(drive, now), readings());
+      });
+      await release();
+    },
+    async discard() {
+      if (!session) return;
+      const { queue } = session;
+      await session.end(({ record }) =>
+        queue.abandonAfter(() => deletePile(db, record.pile, clock.wallMs())),
+      );
+      await release();
+    },
+    async findStranded() {
+      const record = await findRecordingPile(db);
+      if (!record) return;
+      store.setState({
+        stranded: { record, lastReadingT: await lastReadingTime(db, record.pile.id) },
+      });
+    },
+    async resumeStranded() {
+      const record = store.getState().stranded?.record;
+      if (record)
+        open({ record, readings: await allReadings(db, record.pile.id), reopenedAs: "resumed" });
+    },
+    async finishStranded() {
+      const record = store.getState().stranded?.record;
+      if (!record) return;
+      const readings = await allReadings(db, record.pile.id);
+      // After STOP, with the pile at rest, the cut cost nothing.
+      const wasDriving = openWindow(record.windows) !== null || (readings.at(-1)?.rpm ?? 0) > 0;
+      await complete(record, cutOffRecord(record, readings, wasDriving), readings);
+      await release();
+    },
+    async continuePile(pileId) {
+      const finished = await findRecord(db, pileId);
+      if (finished?.pile.status !== "completed" || session)
+        throw new Error("The pile cannot be continued now.");
+      const readings = await allReadings(db, pileId);
+      open({ record: finished, readings, reopenedAs: "continued" });
+    },
+    traceColumns: () => session?.trace.columns ?? [],
+    depthRows() {
+      const record = store.getState().drive?.record;
+      if (!record || !session || record.marks.length < 2) return [];
+      const { marks, windows } = record;
+      if (depthLog?.marks !== marks || depthLog.windows !== windows) {
+        depthLog = {
+          marks,
+          windows,
+          rows: deriveDepthLog(record, weighReadings(record, session.readings())).rows,
+        };
+      }
+      return depthLog.rows;
+    },
+  };
+}
