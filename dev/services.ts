@@ -1,0 +1,31 @@
+import { randomUUID } from "expo-crypto";
+
+import type { Services } from "@/services/types";
+
+import { clock } from "./standIns/clock";
+import { cues } from "./standIns/cues";
+import { files } from "./standIns/files";
+import { locator } from "./standIns/location";
+import { logoPicker } from "./standIns/logoPicker";
+import { network } from "./standIns/network";
+import { mailer, shareSheet } from "./standIns/outputs";
+import { phone } from "./standIns/phone";
+import { printer } from "./standIns/printer";
+import { deviceLink } from "./standIns/sensor";
+import { openDatabase } from "./standIns/storage";
+
+export const services: Services = {
+  clock,
+  newId: randomUUID,
+  openDatabase,
+  deviceLink,
+  locator,
+  network,
+  files,
+  printer,
+  shareSheet,
+  mailer,
+  logoPicker,
+  cues,
+  phone,
+};

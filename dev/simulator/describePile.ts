@@ -1,0 +1,9 @@
+import type { SimulatedPile } from "./pile";
+
+export function describePile(pile: SimulatedPile): string {
+  if (pile.phase === "done") return pile.turnsOnRock > 0 ? "Refused on rock" : "Pile is in";
+  if (pile.paused) return "Machine paused";
+  if (pile.phase === "ready") return "Lining up";
+  if (pile.phase === "extension") return "Bolting on an extension";
+  return `Driving section ${pile.section} of ${pile.sections}`;
+}

@@ -1,0 +1,21 @@
+import type { Network } from "@/services/types";
+
+import { createListeners } from "./listeners";
+
+const changes = createListeners();
+let online = true;
+
+export const network: Network = {
+  isOnline: () => online,
+  onChange: changes.add,
+  // This phone knows by itself whether it is online, as Android does.
+  noteSensorAnswered: () => undefined,
+};
+
+export const networkControls = {
+  isOnline: network.isOnline,
+  setOnline(next: boolean): void {
+    online = next;
+    changes.tell();
+  },
+};

@@ -1,0 +1,33 @@
+import { defineConfig } from "@playwright/test";
+
+import { findChromium } from "./dev/server/chromium";
+
+const port = process.env.PORT || "8097";
+const baseURL = `http://127.0.0.1:${port}`;
+
+export default defineConfig({
+  testDir: "tests/browser",
+  testMatch: "*.spec.ts",
+  fullyParallel: true,
+  workers: 2,
+  retries: 0,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: "list",
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
+  use: {
+    baseURL,
+    viewport: { width: 390, height: 844 },
+    locale: "en-US",
+    timezoneId: "America/Toronto",
+    launchOptions: { executablePath: findChromium() },
+    screenshot: "only-on-failure",
+  },
+  webServer: {
+    command: "npm run preview",
+    env: { PORT: port },
+    url: baseURL,
+    timeout: 300_000,
+    gracefulShutdown: { signal: "SIGTERM", timeout: 5000 },
+  },
+});
