@@ -37,13 +37,14 @@ const TOUCHES: Record<TouchCue, () => Promise<void>> = {
 
 // Each alert has its own player, so that a lesser one never cuts off a graver one.
 const players: Partial<Record<AlertCue, AudioPlayer>> = {};
+let modeIsSet = false;
 
 async function play(cue: AlertCue): Promise<void> {
-  await setAudioModeAsync({
-    playsInSilentMode: true,
-    interruptionMode: "mixWithOthers",
-    shouldPlayInBackground: false,
-  });
+  // Set once: on Android it also resets the phone's audio routing.
+  if (!modeIsSet) {
+    await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "mixWithOthers" });
+    modeIsSet = true;
+  }
   const player = (players[cue] ??= createAudioPlayer(ALERTS[cue].sound));
   // A player that has finished stays at its end.
   await player.seekTo(0);

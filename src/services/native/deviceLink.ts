@@ -1,5 +1,6 @@
+import { createListeners } from "@/lib/listeners";
+
 import type { DeviceLink, SensorAddress } from "../types";
-import { createListeners } from "./listeners";
 
 /** No more than this is safe: on Android, writing to or tuning a dead socket crashes the app. */
 type Socket = {
@@ -77,8 +78,8 @@ function startAttempt(
 
 /** Takes react-native-tcp-socket's `createConnection`, or Node's. */
 export function createDeviceLink(createConnection: CreateConnection): DeviceLink {
-  const messages = createListeners<[Uint8Array]>();
-  const ends = createListeners<[]>();
+  const messages = createListeners<Uint8Array>();
+  const ends = createListeners();
   let attempt: Attempt | null = null;
   let nextAddress: SensorAddress | null = null;
 
