@@ -28,3 +28,7 @@ export function latestTime({ pile, windows, marks, events }: PileRecord): number
     events.at(-1)?.t ?? -Infinity,
   );
 }
+
+export function tipElevationM({ groundElevationM, depthM }: Pile): number | null {
+  return groundElevationM === null || depthM === null ? null : groundElevationM - depthM;
+}

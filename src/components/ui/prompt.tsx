@@ -1,0 +1,48 @@
+import * as AlertDialog from "@rn-primitives/alert-dialog";
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+
+import { Appear } from "./appear";
+import { useStage } from "./stage";
+import { Text } from "./text";
+
+type Props = {
+  title: string;
+  message: string;
+  /** Left out for a question that has to be answered. */
+  onDismiss?(): void;
+  /** The answers, stacked so that each is a full-width target for a glove. */
+  children: ReactNode;
+};
+
+/** A question in front of the screen. It is open for as long as it is mounted. */
+export function Prompt({ title, message, onDismiss, children }: Props): ReactElement {
+  const stage = useStage();
+  return (
+    <AlertDialog.Root open onOpenChange={() => onDismiss?.()} style={{ position: "absolute" }}>
+      <AlertDialog.Portal container={stage.element}>
+        <View className="absolute inset-0 items-center justify-center bg-scrim">
+          <Appear>
+            <AlertDialog.Content>
+              <ScrollView
+                className="grow-0 rounded-xl border border-edge bg-panel"
+                contentContainerClassName="gap-3 p-5"
+                style={{ width: Math.min(420, stage.width - 32), maxHeight: stage.height - 48 }}
+              >
+                <AlertDialog.Title asChild>
+                  <Text variant="heading" role="heading" numberOfLines={4}>
+                    {title}
+                  </Text>
+                </AlertDialog.Title>
+                <AlertDialog.Description asChild>
+                  <Text className="pb-2 text-inkSoft">{message}</Text>
+                </AlertDialog.Description>
+                {children}
+              </ScrollView>
+            </AlertDialog.Content>
+          </Appear>
+        </View>
+      </AlertDialog.Portal>
+    </AlertDialog.Root>
+  );
+}

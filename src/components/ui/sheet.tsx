@@ -1,0 +1,93 @@
+import * as Dialog from "@rn-primitives/dialog";
+import type { ReactElement, ReactNode } from "react";
+import { Pressable, ScrollView, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { twMerge } from "tailwind-merge";
+
+import { Appear } from "./appear";
+import { useStage } from "./stage";
+import { Text } from "./text";
+
+const MAX_WIDTH = 520;
+const BESIDE_WIDTH = 440;
+
+type Props = {
+  title: string;
+  aside?: string;
+  /** Leaves the screen undimmed, and on a wide one keeps to the side. */
+  keepsView?: "left" | "right";
+  footer: ReactNode;
+  onDismiss(): void;
+  children: ReactNode;
+};
+
+/** A panel at the bottom of the screen. It is open for as long as it is mounted. */
+export function Sheet({
+  title,
+  aside,
+  keepsView,
+  footer,
+  onDismiss,
+  children,
+}: Props): ReactElement {
+  const stage = useStage();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const beside = keepsView && stage.width >= 640;
+  const width = beside
+    ? Math.min(BESIDE_WIDTH, stage.width / 2 - insets[keepsView])
+    : Math.min(MAX_WIDTH, stage.width);
+
+  return (
+    <Dialog.Root open onOpenChange={onDismiss} style={{ position: "absolute" }}>
+      <Dialog.Portal container={stage.element}>
+        <View
+          className={twMerge(
+            "absolute inset-0 items-center justify-end",
+            !keepsView && "bg-scrim",
+            beside && (keepsView === "left" ? "items-start" : "items-end"),
+          )}
+          style={{
+            paddingBottom: keyboardHeight,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          }}
+        >
+          <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onDismiss} />
+          <Appear>
+            <Dialog.Content>
+              <View
+                className="gap-2 rounded-t-xl border border-b-0 border-edge bg-panel pt-3"
+                style={{
+                  width,
+                  maxHeight: stage.height - insets.top - keyboardHeight,
+                  paddingBottom: 12 + (keyboardHeight > 0 ? 0 : insets.bottom),
+                }}
+              >
+                <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-4">
+                  <Dialog.Title asChild>
+                    <Text variant="heading" role="heading" className="shrink">
+                      {title}
+                    </Text>
+                  </Dialog.Title>
+                  <Dialog.Description asChild>
+                    <Text variant="readout">{aside}</Text>
+                  </Dialog.Description>
+                </View>
+                <ScrollView
+                  tabIndex={0}
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerClassName="px-4"
+                >
+                  {children}
+                </ScrollView>
+                <View className="flex-row gap-3 px-4">{footer}</View>
+              </View>
+            </Dialog.Content>
+          </Appear>
+        </View>
+      </Dialog.Portal>
+    </Dialog.Root>
+  );
+}

@@ -1,0 +1,4 @@
+export const jobKeys = {
+  list: ["jobs"],
+  one: (jobId: string): string[] => ["jobs", jobId],
+};

@@ -1,0 +1,96 @@
+import type { Tone } from "@/components/common/tones";
+import { NOTE_KINDS } from "@/db/schema";
+import type { Criteria } from "@/features/jobs/types";
+import type { Wording } from "@/i18n/wording";
+import type { Quantity } from "@/lib/units";
+
+import type { Assessment, Check } from "./assessment";
+import type { Flag, Pile, PileEvent } from "./types";
+
+// The screens and the reports share these, so that they say the same of a pile.
+
+export const VERDICT_TONES: Record<Assessment["verdict"], Tone> = {
+  completed: "neutral",
+  meets: "good",
+  review: "caution",
+  fallsShort: "fault",
+};
+
+export function resultPhrase({ t }: Wording, { verdict, shortfalls }: Assessment): string {
+  if (verdict !== "fallsShort") return t(`result.${verdict}`);
+  return shortfalls.map(({ criterion }) => t(`result.${criterion}`)).join(" · ");
+}
+
+/** A derived figure with its unit, or the words that say it is missing. */
+export function determined({ t, formats }: Wording, quantity: Quantity, si: number | null): string {
+  return si === null ? t("piles.notDetermined") : formats.withUnit(quantity, si);
+}
+
+export function flagPhrase({ t, formats }: Wording, { code, amount = 0 }: Flag): string {
+  return t(`flags.${code}`, {
+    amount: code === "poorGps" ? formats.withUnit("distance", amount) : formats.number(amount, 1),
+  });
+}
+
+export function finalLengthPhrase({ t, formats }: Wording, job: Criteria): string {
+  return t("piles.lastLength", { length: formats.withUnit("depth", job.finalLengthM) });
+}
+
+export type CheckPhrases = { figure: string; required: string; recorded: string };
+
+export function checkPhrases(wording: Wording, job: Criteria, check: Check): CheckPhrases {
+  const { t, formats } = wording;
+  const judged =
+    job.judgedTorque === "final" ? t("piles.finalTorque") : finalLengthPhrase(wording, job);
+  const figures: Record<Check["criterion"], [string, Quantity]> = {
+    target: [judged, "torque"],
+    minDepth: [t("piles.depth"), "depth"],
+    rating: [t("piles.maxTorque"), "torque"],
+    angle: [t("piles.finalAngle"), "angle"],
+    advance: [t("criteria.advance"), "pitch"],
+  };
+  const [figure, quantity] = figures[check.criterion];
+  const value = formats.withUnit(quantity, check.required);
+  const required =
+    check.criterion === "angle"
+      ? `${value} ± ${formats.withUnit("angle", job.angleToleranceDeg ?? 0)}`
+      : t(check.criterion === "rating" ? "result.atMost" : "result.atLeast", { value });
+  return { figure, required, recorded: determined(wording, quantity, check.recorded) };
+}
+
+/** One reason for "Needs review". */
+export function doubtPhrase(wording: Wording, job: Criteria, doubt: Check | Flag): string {
+  if ("code" in doubt) return flagPhrase(wording, doubt);
+  if (doubt.met === false) return wording.t(`result.${doubt.criterion}`);
+  return wording.t("result.missing", { figure: checkPhrases(wording, job, doubt).figure });
+}
+
+export function locationPhrase(
+  { t, formats }: Wording,
+  { latitude, longitude, gpsAccuracyM }: Pile,
+): string {
+  if (latitude === null || longitude === null) return t("piles.noLocation");
+  const place = [latitude, longitude].map((degrees) => formats.plain(degrees, 6));
+  const accuracy = gpsAccuracyM === null ? "" : ` ±${formats.withUnit("distance", gpsAccuracyM)}`;
+  return `${place.join(formats.decimalMark === "," ? "; " : ", ")}${accuracy}`;
+}
+
+export function sensorPhrase({ t }: Wording, { deviceType, deviceSerial }: Pile): string | null {
+  return deviceType && `${t(`sensor.${deviceType}`)} ${deviceSerial ?? ""}`.trim();
+}
+
+export const isNote = (event: PileEvent): boolean => NOTE_KINDS.some((kind) => kind === event.kind);
+
+/** The crew's notes, numbered as the charts pin them. */
+export function pinnedNotes(events: readonly PileEvent[]): Map<PileEvent, string> {
+  return new Map(events.filter(isNote).map((note, index) => [note, String(index + 1)]));
+}
+
+export function eventPhrase(
+  { t, formats }: Wording,
+  { kind, depthM, formerSerial }: PileEvent,
+): string {
+  const depth = formats.withUnit("depth", depthM);
+  const event = t(`events.${kind}`, { serial: formerSerial ?? "", depth });
+  return depthM === null || kind === "depthEdited" ? event : t("events.atDepth", { event, depth });
+}

@@ -1,0 +1,14 @@
+export { backup } from "./backup";
+export { common } from "./common";
+export { criteria } from "./criteria";
+export { events } from "./events";
+export { flags } from "./flags";
+export { input } from "./input";
+export { jobs } from "./jobs";
+export { piles } from "./piles";
+export { recording } from "./recording";
+export { reports } from "./reports";
+export { result } from "./result";
+export { sensor } from "./sensor";
+export { settings } from "./settings";
+export { shell } from "./shell";
