@@ -1,3 +1,4 @@
+import { sampleControls } from "./samples/load";
 import { services } from "./services";
 import { clockControls } from "./standIns/clock";
 import { cueControls } from "./standIns/cues";
@@ -23,6 +24,7 @@ export const rig = {
   outputs: outputControls,
   cues: cueControls,
   phone: phoneControls,
+  samples: sampleControls,
   /** What the app was handed, for timing a baseline on the same printer and files. */
   services,
 };

@@ -1,12 +1,12 @@
 import { randomUUID } from "expo-crypto";
 
+import { logoPicker } from "@/services/native/logoPicker";
 import type { Services } from "@/services/types";
 
 import { clock } from "./standIns/clock";
 import { cues } from "./standIns/cues";
 import { files } from "./standIns/files";
 import { locator } from "./standIns/location";
-import { logoPicker } from "./standIns/logoPicker";
 import { network } from "./standIns/network";
 import { mailer, shareSheet } from "./standIns/outputs";
 import { phone } from "./standIns/phone";

@@ -1,11 +1,13 @@
 import { parseArgs } from "node:util";
 import { z } from "zod";
 
+import { DEVICE_TYPES } from "@/db/schema";
+import { DEFAULT_SENSOR_ADDRESS } from "@/features/sensor/address";
 import { FT_PER_M } from "@/lib/units";
 
+import { describePile, wholeFeet } from "../simulator/describePile";
 import { GROUNDS } from "../simulator/ground";
 import { BEAT_MS } from "../simulator/pile";
-import { describePile } from "../simulator/describePile";
 import { runCommand } from "./command";
 import { LOOPBACK, parsePort } from "./port";
 import { startSensorServer } from "./sensorServer";
@@ -15,8 +17,8 @@ const BETWEEN_PILES_MS = 45_000;
 
 const commandLine = z.object({
   host: z.string().min(1).default(LOOPBACK),
-  port: z.string().transform(parsePort).default(9000),
-  model: z.enum(["hub", "spool"]).default("hub"),
+  port: z.string().transform(parsePort).default(DEFAULT_SENSOR_ADDRESS.port),
+  model: z.enum(DEVICE_TYPES).default("hub"),
   ground: z.enum(GROUNDS).default("firm"),
   feet: z.coerce.number().positive().default(21),
   seed: z.coerce.number().int().default(1),
@@ -42,7 +44,7 @@ runCommand(async () => {
     sensor.step(elapsedMs);
 
     const { pile } = simulator.record();
-    const news = `${Math.floor(pile.depthM * FT_PER_M + 0.001)} ft  ${describePile(pile)}`;
+    const news = `${wholeFeet(pile)} ft  ${describePile(pile)}`;
     if (news !== lastNews) console.log(news);
     lastNews = news;
     if (pile.phase === "done") simulator.nextPile({ leadInMs: BETWEEN_PILES_MS });

@@ -1,6 +1,5 @@
+import { createListeners } from "@/lib/listeners";
 import type { DeviceLink, SensorAddress } from "@/services/types";
-
-import { createListeners } from "./listeners";
 
 /** Longer than the app takes to redial. */
 const REDIAL_MS = 2000;
@@ -20,7 +19,7 @@ export type FarEnd = {
 };
 
 export function createFakeLink(): { link: DeviceLink; farEnd: FarEnd } {
-  const messages = createListeners<[Uint8Array]>();
+  const messages = createListeners<Uint8Array>();
   const endings = createListeners();
   let attempt: { open: boolean } | null = null;
   let dialled: SensorAddress | null = null;
@@ -38,11 +37,11 @@ export function createFakeLink(): { link: DeviceLink; farEnd: FarEnd } {
   function hangUp(): void {
     if (!attempt) return;
     close();
-    endings.tell();
+    endings.emit();
   }
 
   function write(bytes: Uint8Array): void {
-    if (attempt?.open) messages.tell(bytes);
+    if (attempt?.open) messages.emit(bytes);
     else if (!refusing) held.push({ bytes, sentAtMs: performance.now() });
   }
 

@@ -1,6 +1,5 @@
+import { createListeners } from "@/lib/listeners";
 import type { Network } from "@/services/types";
-
-import { createListeners } from "./listeners";
 
 const changes = createListeners();
 let online = true;
@@ -16,6 +15,6 @@ export const networkControls = {
   isOnline: network.isOnline,
   setOnline(next: boolean): void {
     online = next;
-    changes.tell();
+    changes.emit();
   },
 };

@@ -2,22 +2,23 @@ import { createStore } from "zustand";
 
 import type { FileKind, MailDraft, Mailer, SavedFile, ShareSheet } from "@/services/types";
 
+import { flags } from "../flags";
 import { contentsOf } from "./files";
 
 type Route = { via: "share" | "mail" } & Partial<Omit<MailDraft, "file">>;
 type ListedOutput = Route & { kind: FileKind; fileName: string; base64: string };
-export type Output = Route & { kind: FileKind; file: File };
+type Output = Route & { kind: FileKind; file: File };
 
 const outputs: Output[] = [];
 let mailAvailable = true;
 
-/** The output whose sheet is open. With `?bare` no sheet is drawn. */
-export const shownOutput = createStore<Output | null>(() => null);
+/** The output whose sheet is open. With `?bare` none opens. */
+export const shownOutput = createStore<(Output & { url: string }) | null>(() => null);
 
 function handOver(saved: SavedFile, route: Route): void {
   const output = { ...route, kind: saved.kind, file: contentsOf(saved) };
   outputs.push(output);
-  shownOutput.setState(output, true);
+  if (!flags.bare) shownOutput.setState({ ...output, url: URL.createObjectURL(output.file) }, true);
 }
 
 function base64Of(file: File): Promise<string> {

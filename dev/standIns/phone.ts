@@ -1,17 +1,15 @@
-import { getLocales } from "expo-localization";
-
+import { createListeners } from "@/lib/listeners";
+import { phone as realPhone } from "@/services/native/phone";
 import type { Phone } from "@/services/types";
 
-import { createListeners } from "./listeners";
-
-const activeChanges = createListeners<[boolean]>();
+const activeChanges = createListeners<boolean>();
 let keptAwake = false;
 let wifiSettingsVisits = 0;
 
-document.addEventListener("visibilitychange", () => activeChanges.tell(!document.hidden));
+realPhone.onActiveChange(activeChanges.emit);
 
 export const phone: Phone = {
-  locales: getLocales,
+  locales: realPhone.locales,
   onActiveChange: activeChanges.add,
   keepAwake(awake) {
     keptAwake = awake;
@@ -23,7 +21,7 @@ export const phone: Phone = {
 
 export const phoneControls = {
   /** The app leaves the screen, or comes back to it. */
-  setActive: activeChanges.tell,
+  setActive: activeChanges.emit,
   isKeptAwake: (): boolean => keptAwake,
   wifiSettingsVisits: (): number => wifiSettingsVisits,
 };

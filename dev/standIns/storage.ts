@@ -5,10 +5,14 @@ import { flags } from "../flags";
 import { claimDatabaseForThisTab } from "./tabClaim";
 
 const WRITES = /\b(insert|update|delete|create|alter|drop)\b/i;
+/** The last statement of the app's start-up, after its migrations. */
+const PREPARED = "PRAGMA foreign_keys = ON";
+const LAUNCH_PATIENCE_MS = 15_000;
 
 let failingOpen = flags.failOpen;
 let failingWrites = false;
 let open: SqlConnection | undefined;
+let prepared: SqlConnection | undefined;
 let lastTurn = Promise.resolve();
 
 /** The app's transactions and the rig's queries take turns. Resolves to the call that ends one. */
@@ -36,8 +40,12 @@ function withFaults(file: SqlConnection): SqlConnection {
       if (script === "ROLLBACK") return file.exec(script).finally(endTransaction);
       await file.exec(script);
       if (script === "COMMIT") endTransaction?.();
+      if (script === PREPARED) prepared = file;
     },
-    close: () => (closed ??= file.close().finally(endTransaction)),
+    close() {
+      if (prepared === file) prepared = undefined;
+      return (closed ??= file.close().finally(endTransaction));
+    },
   };
 }
 
@@ -51,6 +59,15 @@ export async function openDatabase(): Promise<SqlConnection> {
   return open;
 }
 
+async function whenPrepared(): Promise<SqlConnection> {
+  const patience = AbortSignal.timeout(LAUNCH_PATIENCE_MS);
+  while (!prepared) {
+    if (patience.aborted) throw new Error("The app has not opened its database.");
+    await new Promise((resolve) => setTimeout(resolve, 20));
+  }
+  return prepared;
+}
+
 export const storageControls = {
   /** As on a full disk, reads keep working. */
   failWrites(failing: boolean): void {
@@ -60,10 +77,10 @@ export const storageControls = {
   failOpen(failing: boolean): void {
     failingOpen = failing;
   },
-  /** Rows as arrays, in column order. It sees only what the app has committed. */
+  /** Rows as arrays, in column order. It waits for the launch, and sees only committed rows. */
   async query(sql: string, params: SqlValue[] = []): Promise<SqlValue[][]> {
-    if (!open) throw new Error("The app has not opened its database yet.");
+    const file = await whenPrepared();
     const endTurn = await takeTurn();
-    return open.query(sql, params).finally(endTurn);
+    return file.query(sql, params).finally(endTurn);
   },
 };
