@@ -1,12 +1,12 @@
 import { and, eq, getTableColumns, gte } from "drizzle-orm";
 
-import type { SqlAccess } from "@/db/database";
+import type { Orm, SqlAccess } from "@/db/database";
 import { depthMarks, pileDigests, pileEvents, piles, rotationWindows } from "@/db/schema";
 import { emptyTrace, extendTrace } from "@/features/charts/trace";
 
 import { withPile } from "../record";
 import { summarisePile } from "../summary";
-import type { CompletedPile, PileRecord, Reading } from "../types";
+import type { CompletedPile, DepthMark, PileEvent, PileRecord, Reading } from "../types";
 
 const { pileId: _windowPile, ...windowColumns } = getTableColumns(rotationWindows);
 const { pileId: _markPile, seq: markSeq, ...markColumns } = getTableColumns(depthMarks);
@@ -43,6 +43,22 @@ export async function findCompletedPile(
   return { ...record, summary: digest.summary, trace: digest.trace } as CompletedPile;
 }
 
+/** Rewrites a numbered list from its first entry that was changed, added or removed. */
+async function saveList(
+  orm: Orm,
+  table: typeof depthMarks | typeof pileEvents,
+  pileId: string,
+  before: readonly (DepthMark | PileEvent)[],
+  after: readonly (DepthMark | PileEvent)[],
+): Promise<void> {
+  const firstChanged = before.findIndex((entry, seq) => entry !== after[seq]);
+  const kept = firstChanged < 0 ? before.length : firstChanged;
+  if (kept < before.length)
+    await orm.delete(table).where(and(eq(table.pileId, pileId), gte(table.seq, kept)));
+  const added = after.map((entry, seq) => ({ ...entry, pileId, seq })).slice(kept);
+  if (added.length > 0) await orm.insert(table).values(added);
+}
+
 /** Writes what differs between two states of a record. A part that is the same object is skipped. */
 export async function saveRecord(
   { orm }: SqlAccess,
@@ -64,17 +80,8 @@ export async function saveRecord(
       .values({ ...window, pileId })
       .onConflictDoUpdate({ target: [rotationWindows.pileId, rotationWindows.index], set: window });
   }
-  if (after.marks !== before?.marks) {
-    const firstChanged = after.marks.findIndex((mark, seq) => mark !== before?.marks[seq]);
-    const kept = firstChanged < 0 ? after.marks.length : firstChanged;
-    await orm.delete(depthMarks).where(and(eq(depthMarks.pileId, pileId), gte(markSeq, kept)));
-    const marks = after.marks.map((mark, seq) => ({ ...mark, pileId, seq })).slice(kept);
-    if (marks.length > 0) await orm.insert(depthMarks).values(marks);
-  }
-  const events = after.events
-    .map((event, seq) => ({ ...event, pileId, seq }))
-    .slice(before?.events.length);
-  if (events.length > 0) await orm.insert(pileEvents).values(events);
+  await saveList(orm, depthMarks, pileId, before?.marks ?? [], after.marks);
+  await saveList(orm, pileEvents, pileId, before?.events ?? [], after.events);
 }
 
 /** Saves a completed record with the summary and chart that its readings give. */

@@ -1,5 +1,6 @@
 import { max } from "d3-array";
 
+import { isNote } from "@/features/piles/phrases";
 import { codeKey } from "@/features/piles/pileCode";
 import { latestTime, withEvent } from "@/features/piles/record";
 import { openWindow } from "@/features/piles/rotations";
@@ -97,4 +98,11 @@ export function momentOf(drive: Drive, now: number): number {
 export function logEvent(drive: Drive, kind: PileEvent["kind"], now: number): Drive {
   const event = { kind, t: momentOf(drive, now), readingSeq: drive.nextSeq };
   return { ...drive, record: withEvent(drive.record, event) };
+}
+
+/** Only the crew's own note can be taken back, and only while nothing is logged after it. */
+export function undoNote(drive: Drive): Drive {
+  const { events } = drive.record;
+  if (!events.slice(-1).some(isNote)) return drive;
+  return { ...drive, record: { ...drive.record, events: events.slice(0, -1) } };
 }

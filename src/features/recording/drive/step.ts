@@ -3,14 +3,15 @@ import type { NoteKind } from "@/features/piles/types";
 import type { Signal } from "@/features/sensor/types";
 import type { LocationFix } from "@/services/types";
 
-import { logEvent, type Drive } from "./drive";
+import { logEvent, undoNote, type Drive } from "./drive";
 import { markDepth, stepDepth, undoMark } from "./marks";
 import { takeSignal } from "./signals";
 import { adoptStranger, leaveOutBreak, pressStart, pressStop } from "./windows";
 
 /** What the crew can do to a pile while it records. */
 export type Press =
-  | { kind: "start" | "stop" | "undoMark" | "adoptStranger" | "keepBreak" | "leaveOutBreak" }
+  | { kind: "start" | "stop" | "undoMark" | "undoNote" }
+  | { kind: "adoptStranger" | "keepBreak" | "leaveOutBreak" }
   | { kind: "stepDepth"; stepM: number }
   | { kind: "typeDepth"; depthM: number }
   | { kind: "note"; note: NoteKind };
@@ -48,6 +49,8 @@ export function step(drive: Drive, input: DriveInput, now: number, newId: () => 
       return undoMark(drive);
     case "note":
       return logEvent(drive, input.note, now);
+    case "undoNote":
+      return undoNote(drive);
     case "adoptStranger":
       return adoptStranger(drive, now);
     case "keepBreak":
