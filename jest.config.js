@@ -13,6 +13,7 @@ module.exports = {
   preset: "jest-expo",
   testMatch: ["<rootDir>/tests/**/*.test.ts"],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+  transform: { "\\.mjs$": "babel-jest" },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join("|")})`],
   testTimeout: 60_000,
 };

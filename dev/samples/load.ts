@@ -1,6 +1,6 @@
 import { createStore } from "zustand";
 
-import { prepareDatabase } from "@/db/prepare";
+import { runtimeFor } from "@/shell/runtime";
 
 import { recordJob, type JobScript, type PileScript, type RecordedJob } from "../crew/recordJob";
 import { services } from "../services";
@@ -23,15 +23,14 @@ async function recordJobs(scripts: JobScript[]): Promise<RecordedJob[]> {
   const total = scripts.flatMap((script) => script.piles).length;
   let done = 0;
   const onPile = (): void => loadProgress.setState({ done: ++done, total });
-  // Two statement queues must never share the file, so the app goes before the crew comes.
+  // One pile records at a time, so the screens go while the crew works.
   loadProgress.setState({ done, total });
   try {
-    const db = await prepareDatabase(await services.openDatabase());
+    const { db } = await runtimeFor(services);
     const recorded: RecordedJob[] = [];
     for (const script of scripts) {
       recorded.push(await recordJob({ db, newId, timeZone: clock.timeZone(), onPile }, script));
     }
-    await db.close();
     return recorded;
   } finally {
     loadProgress.setState(null);

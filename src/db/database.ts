@@ -1,5 +1,7 @@
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 
+import { oneAtATime } from "@/lib/oneAtATime";
+
 import type { SqlConnection, SqlValue } from "./connection";
 
 /** Without Drizzle's own `transaction`, whose rollback would take a bystander's write with it. */
@@ -24,6 +26,8 @@ function accessThrough(query: SqlConnection["query"]): SqlAccess {
       const rows = await query(sql, params);
       return { rows: method === "get" ? (rows[0] as SqlValue[]) : rows };
     },
+    // The driver reads its options only from the third argument; the second is for batches.
+    undefined,
     { casing: "snake_case" },
   );
   return { orm, query };
@@ -43,13 +47,7 @@ export async function atomically<T>(connection: SqlConnection, work: () => Promi
 }
 
 export function queueStatements(connection: SqlConnection): Database {
-  let tail: Promise<unknown> = Promise.resolve();
-  function inTurn<T>(task: () => Promise<T>): Promise<T> {
-    const result = tail.then(task);
-    tail = result.catch(() => undefined);
-    return result;
-  }
-
+  const inTurn = oneAtATime();
   const direct = accessThrough((sql, params) => connection.query(sql, params));
   return {
     ...accessThrough((sql, params) => inTurn(() => connection.query(sql, params))),

@@ -6,6 +6,7 @@ import { Button } from "@/components/ui/button";
 import { useColors } from "@/components/ui/stage";
 import { useWording } from "@/i18n/wording";
 
+import { Page } from "./Page";
 import { Placard } from "./Placard";
 
 /** Stands in for stored data that is still loading, failed to load, or is no longer there. */
@@ -34,5 +35,13 @@ export function Awaiting({ queries }: { queries: UseQueryResult[] }): ReactEleme
     <View className="grow items-center justify-center p-8">
       <ActivityIndicator size="large" color={colors.inkSoft} aria-label={t("common.loading")} />
     </View>
+  );
+}
+
+export function AwaitingPage({ queries }: { queries: UseQueryResult[] }): ReactElement {
+  return (
+    <Page scrolls title="">
+      <Awaiting queries={queries} />
+    </Page>
   );
 }

@@ -1,12 +1,10 @@
 import { createContext, useContext, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Scroller } from "./Scroller";
 import { TitleBar, type TitleBarProps } from "./TitleBar";
-
-/** Room under a focused field for its help or error. */
-const FIELD_CLEARANCE = 56;
 
 /** What the shell shows above every page's footer: the way back to a recording. */
 export const PageDock = createContext<ReactNode>(null);
@@ -34,13 +32,7 @@ export function Page({ scrolls, fullWidth, footer, children, ...titleBar }: Prop
         <View className={`flex-1 ${column}`}>
           <TitleBar {...titleBar} />
           {scrolls ? (
-            <KeyboardAwareScrollView
-              bottomOffset={footerHeight - insets.bottom + FIELD_CLEARANCE}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ flexGrow: 1, paddingBottom: 12 }}
-            >
-              {children}
-            </KeyboardAwareScrollView>
+            <Scroller footerHeight={footerHeight - insets.bottom}>{children}</Scroller>
           ) : (
             children
           )}

@@ -15,8 +15,8 @@ const BESIDE_WIDTH = 440;
 type Props = {
   title: string;
   aside?: string;
-  /** Leaves the screen undimmed, and on a wide one keeps to the side. */
-  keepsView?: "left" | "right";
+  /** Leaves the screen undimmed, and on a wide one keeps to the left half. */
+  keepsView?: boolean;
   footer: ReactNode;
   onDismiss(): void;
   children: ReactNode;
@@ -34,9 +34,9 @@ export function Sheet({
   const stage = useStage();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
-  const beside = keepsView && stage.width >= 640;
+  const beside = keepsView && stage.isWide;
   const width = beside
-    ? Math.min(BESIDE_WIDTH, stage.width / 2 - insets[keepsView])
+    ? Math.min(BESIDE_WIDTH, stage.width / 2 - insets.left)
     : Math.min(MAX_WIDTH, stage.width);
 
   return (
@@ -46,7 +46,7 @@ export function Sheet({
           className={twMerge(
             "absolute inset-0 items-center justify-end",
             !keepsView && "bg-scrim",
-            beside && (keepsView === "left" ? "items-start" : "items-end"),
+            beside && "items-start",
           )}
           style={{
             paddingBottom: keyboardHeight,

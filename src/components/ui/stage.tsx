@@ -5,10 +5,15 @@ import { View } from "react-native";
 import { requiredContext } from "@/lib/requiredContext";
 import { PALETTE, type Colors, type Scheme } from "@/lib/theme";
 
+/** From these widths up there is room for two panes. */
+const WIDE = 560;
+const WIDE_UPRIGHT = 740;
+
 type Size = { width: number; height: number };
+type StageFacts = Size & { isWide: boolean; element: HTMLElement };
 
 const [ColorsProvider, useColors] = requiredContext<Colors>("Colors");
-const [SizeProvider, useStage] = requiredContext<Size & { element: HTMLElement }>("Stage");
+const [SizeProvider, useStage] = requiredContext<StageFacts>("Stage");
 export { useColors, useStage };
 
 /**
@@ -20,7 +25,12 @@ export function Stage({ scheme, children }: { scheme: Scheme; children: ReactNod
   const [size, setSize] = useState<Size | null>(null);
   const [view, setView] = useState<View | null>(null);
   const stage = useMemo(
-    () => size && { ...size, element: view as unknown as HTMLElement },
+    () =>
+      size && {
+        ...size,
+        isWide: size.width >= (size.width > size.height ? WIDE : WIDE_UPRIGHT),
+        element: view as unknown as HTMLElement,
+      },
     [size, view],
   );
   const variables = useMemo(() => vars(colors), [colors]);

@@ -152,4 +152,10 @@ export const criteria = {
     pt: "O último trecho, no qual se calcula a média de torque e avanço.",
     de: "Das letzte Stück Tiefe, über das Drehmoment und Vortrieb gemittelt werden.",
   },
+  targetHint: {
+    en: "The torque that each pile must end on.",
+    fr: "Le couple que chaque pieu doit atteindre en fin de vissage.",
+    pt: "O torque com que cada estaca deve terminar.",
+    de: "Das Drehmoment, das jeder Pfahl am Ende erreichen muss.",
+  },
 } as const satisfies Area;

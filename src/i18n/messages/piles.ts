@@ -56,7 +56,6 @@ export const piles = {
     de: "Dieser Pfahl hat ein Tiefenprotokoll und braucht daher eine Endtiefe.",
   },
   torque: { en: "Torque", fr: "Couple", pt: "Torque", de: "Drehmoment" },
-  torqueShort: { en: "Torque", fr: "Couple", pt: "Torque", de: "Moment" },
   finalTorque: { en: "Final torque", fr: "Couple final", pt: "Torque final", de: "Enddrehmoment" },
   maxTorque: { en: "Max torque", fr: "Couple maximal", pt: "Torque máximo", de: "Max. Drehmoment" },
   max: { en: "Max", fr: "Max", pt: "Máx.", de: "Max." },

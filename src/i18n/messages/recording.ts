@@ -63,12 +63,6 @@ export const recording = {
     pt: "Digite uma profundidade.",
     de: "Geben Sie eine Tiefe ein.",
   },
-  logHint: {
-    en: "Mark the depth as the pile goes in, and its torque shows here.",
-    fr: "Marquez la profondeur pendant le vissage : le couple s’affichera ici.",
-    pt: "Marque a profundidade durante a instalação, e o torque aparece aqui.",
-    de: "Markieren Sie beim Eindrehen die Tiefe, dann erscheint hier das Drehmoment.",
-  },
   extension: { en: "Extension", fr: "Rallonge", pt: "Extensão", de: "Verlängert" },
   refusal: { en: "Refusal", fr: "Refus", pt: "Nega", de: "Stillstand" },
   undoNote: { en: "Remove", fr: "Retirer", pt: "Retirar", de: "Entfernen" },
@@ -199,5 +193,13 @@ export const recording = {
     fr: "Le pieu {{code}} est en cours, et un seul pieu s’enregistre à la fois.",
     pt: "A estaca {{code}} está em registro, e registra-se uma por vez.",
     de: "Pfahl {{code}} wird aufgezeichnet, und es läuft immer nur eine Aufzeichnung.",
+  },
+  plannedDepth: { en: "Planned depth", fr: "Prof. prévue", pt: "Prof. prevista", de: "Solltiefe" },
+  obstruction: { en: "Obstruction", fr: "Obstacle", pt: "Obstrução", de: "Hindernis" },
+  addNote: {
+    en: "Add a timed note",
+    fr: "Ajouter une note horodatée",
+    pt: "Anotar uma ocorrência",
+    de: "Ereignis notieren",
   },
 } as const satisfies Area;

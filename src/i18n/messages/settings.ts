@@ -116,4 +116,10 @@ export const settings = {
     de: "Das Backup eines iPhones oder iPads enthält diese Daten, das Cloud-Backup von Android nicht. Erstellen Sie vor einem Gerätewechsel hier eine Sicherung.",
   },
   version: { en: "Version", fr: "Version", pt: "Versão", de: "Version" },
+  privacyAndVersion: {
+    en: "Privacy and version",
+    fr: "Confidentialité et version",
+    pt: "Privacidade e versão",
+    de: "Datenschutz und Version",
+  },
 } as const satisfies Area;

@@ -1,0 +1,3 @@
+export function BackupLines(): null {
+  return null;
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Panel } from "@/components/common/Panel";
+import { Text } from "@/components/ui/text";
+import { useWording } from "@/i18n/wording";
+
+import { useLiveValue } from "../hooks/useRecorder";
+
+const TILES = [
+  { label: "piles.angleShort", field: "angle", quantity: "angle", testID: "live-angle", flex: 1 },
+  { label: "piles.rpm", field: "rpm", quantity: "rpm", testID: "live-rpm", flex: 1 },
+  { label: "piles.count", field: "rotations", quantity: "turns", testID: "live-count", flex: 1.4 },
+] as const;
+
+function LiveValue({ field, quantity, testID, flex }: (typeof TILES)[number]): ReactElement {
+  const text = useWording().formats.withUnit(quantity, useLiveValue(field));
+  // A counter that has run for a season is longer than its tile at full size.
+  const fontSize = Math.min(26, Math.floor((flex * 125) / text.length));
+  return (
+    <Text
+      variant="figure"
+      testID={testID}
+      allowFontScaling={false}
+      style={{ fontSize, lineHeight: 32 }}
+    >
+      {text}
+    </Text>
+  );
+}
+
+export function LiveTiles(): ReactElement {
+  const { t } = useWording();
+  return (
+    <View className="flex-row gap-2">
+      {TILES.map((tile) => (
+        <Panel key={tile.field} className="py-2 pl-3 pr-0" style={{ flex: tile.flex }}>
+          <Text variant="stencil" className={tile.field === "rpm" ? "normal-case" : ""}>
+            {t(tile.label)}
+          </Text>
+          <LiveValue {...tile} />
+        </Panel>
+      ))}
+    </View>
+  );
+}

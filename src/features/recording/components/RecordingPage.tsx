@@ -1,0 +1,76 @@
+import { useMutation } from "@tanstack/react-query";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { toast } from "sonner-native";
+
+import { RemovalPrompt } from "@/components/common/RemovalPrompt";
+import { WriteFault } from "@/components/common/WriteFault";
+import { Button } from "@/components/ui/button";
+import type { Job } from "@/features/jobs/types";
+import type { ListedPile } from "@/features/piles/types";
+import { useWording } from "@/i18n/wording";
+
+import { useGuidanceFor } from "../hooks/useGuidance";
+import { useNewPile } from "../hooks/useNewPile";
+import { useRecorder, useRecording } from "../hooks/useRecorder";
+import { RecordingLayout } from "./RecordingLayout";
+
+type Props = { job: Job; piles: readonly ListedPile[]; onOpenDevice(): void; onClosed(): void };
+
+/** A live preview until the pile is created; then the recording, until Finish or Discard. */
+export function RecordingPage({ job, piles, onOpenDevice, onClosed }: Props): ReactElement {
+  const { t } = useWording();
+  const recorder = useRecorder();
+  const newPile = useNewPile(job.id, piles);
+  const code = useRecording(({ drive }) => drive?.record.pile.pileCode);
+  const [discarding, setDiscarding] = useState(false);
+  useGuidanceFor(job);
+
+  const finishing = useMutation({
+    async mutationFn() {
+      await recorder.finish();
+      toast.success(t("recording.finished"));
+      onClosed();
+    },
+  });
+
+  const actions = code !== undefined && (
+    <View className="flex-row gap-1 pr-3">
+      <Button
+        iconOnly
+        look="bare"
+        icon="trash-2"
+        label={t("common.discard")}
+        onPress={() => setDiscarding(true)}
+      />
+      <Button
+        className="min-h-12"
+        label={t("recording.finish")}
+        disabled={finishing.isPending}
+        onPress={() => finishing.mutate()}
+      />
+    </View>
+  );
+
+  return (
+    <>
+      <RecordingLayout
+        titleBar={{ title: code ?? t("piles.new"), subtitle: job.name, actions }}
+        job={job}
+        newPile={newPile}
+        isRecording={code !== undefined}
+        fault={finishing.isError && <WriteFault title={t("recording.finishFailed")} />}
+        onOpenDevice={onOpenDevice}
+      />
+      {discarding && code !== undefined && (
+        <RemovalPrompt
+          title={t("recording.discardTitle", { code })}
+          message={t("piles.deleteHint")}
+          verb={t("common.discard")}
+          onRemove={() => recorder.discard().then(onClosed)}
+          onClose={() => setDiscarding(false)}
+        />
+      )}
+    </>
+  );
+}

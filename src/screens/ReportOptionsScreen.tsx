@@ -1,0 +1,3 @@
+export function ReportOptionsScreen(): null {
+  return null;
+}
