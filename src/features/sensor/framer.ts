@@ -50,7 +50,6 @@ export function createFramer(
   function salvage(): void {
     drop();
     for (const byte of takeFrame().slice(1)) feed(byte, true);
-    if (scanner) inWreck = false;
   }
 
   /** After a cut at a colon, the next message reads as a nested value until more bytes come. */
@@ -72,8 +71,11 @@ export function createFramer(
     }
     frame.push(byte);
     const scan = frame.length > MAX_FRAME_BYTES ? "broken" : scanner.feed(byte);
-    if (scan === "broken") salvage();
-    else if (scan === "whole") {
+    if (scan === "broken") {
+      salvage();
+      // The object that broke this one is the next message, and has a drop of its own to give.
+      if (scanner && !secondLook && !isBlank(byte)) inWreck = false;
+    } else if (scan === "whole") {
       const message = check(takeFrame());
       if (message) deliver(message);
       else drop();

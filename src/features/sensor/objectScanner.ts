@@ -35,6 +35,7 @@ export function scanObject(): ObjectScanner {
   function feedStructure(char: string): Scan {
     const afterValue = previous === '"' || previous === "}" || previous === "]";
     if (afterValue && !":,}]".includes(char)) return "broken";
+    if (previous === "{" && !'"}'.includes(char)) return "broken";
     if (char === "{" || char === "[") {
       const valueIsDue =
         previous === ":" || (opened.at(-1)?.closer === "]" && "[,".includes(previous));

@@ -51,7 +51,7 @@ export function createSensor(services: SensorServices, firstAddress: SensorAddre
   let holders = 0;
   let stopWatch: Unsubscribe | undefined;
   let socketIsUp = false;
-  let refused = false;
+  let failed = false;
   let connection = 0;
   let stamper = createStamper();
   let latest: Signal | null = null;
@@ -78,7 +78,7 @@ export function createSensor(services: SensorServices, firstAddress: SensorAddre
     if (latest && now() - latest.arrivedAt < GAP_MS) return "connected";
     if (now() - droppedAt < GAP_MS) return "invalid";
     if (latest) return "lost";
-    return refused ? "error" : "connecting";
+    return failed ? "error" : "connecting";
   }
 
   function publish(): void {
@@ -95,6 +95,11 @@ export function createSensor(services: SensorServices, firstAddress: SensorAddre
     framer.end();
   }
 
+  function fail(): void {
+    hangUp();
+    failed = true;
+  }
+
   function dial(): void {
     socketIsUp = true;
     dialledAt = heardAt = now();
@@ -106,26 +111,25 @@ export function createSensor(services: SensorServices, firstAddress: SensorAddre
   function watch(): void {
     const silentMs = now() - heardAt;
     if (socketIsUp && silentMs >= SETTLE_MS) framer.settle();
-    if (socketIsUp && silentMs >= GIVE_UP_MS) hangUp();
+    if (socketIsUp && silentMs >= GIVE_UP_MS) fail();
     if (holders > 0 && !socketIsUp && now() - dialledAt >= REDIAL_MS) dial();
     publish();
   }
 
   function retry(): void {
     hangUp();
-    refused = false;
+    failed = false;
     watch();
   }
 
   deviceLink.onMessage((bytes) => {
     heardAt = now();
-    refused = false;
+    failed = false;
     framer.push(bytes);
     publish();
   });
   deviceLink.onEnd(() => {
-    hangUp();
-    refused = true;
+    fail();
     publish();
   });
   // Timers do not run in the background, so the signal's age is checked on the way back.
@@ -145,7 +149,7 @@ export function createSensor(services: SensorServices, firstAddress: SensorAddre
         stopWatch?.();
         hangUp();
         latest = null;
-        refused = false;
+        failed = false;
         dialledAt = droppedAt = -Infinity;
         publish();
       };

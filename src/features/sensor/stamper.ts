@@ -4,10 +4,9 @@ const LATE_MS = 1000;
 const LATE_FOR_MS = 3000;
 /** Lateness that shrinks by this much is a backlog draining, not a slow clock. */
 const CATCHING_UP_MS = 500;
-/** A message that arrives this long after the last one is not part of a burst. */
-const PACED_MS = 60;
-const PACED_RUN = 3;
-const BEAT_SLACK_MS = 75;
+/** Messages that arrive about this far apart, or more, are each due a slot of their own. */
+const PACED_MS = 80;
+const PACE_SMOOTHING = 8;
 
 export type Stamper = {
   stamp(ts: number, arrivedAt: number): number;
@@ -22,7 +21,8 @@ export type Stamper = {
 export function createStamper(): Stamper {
   let previous: { ts: number; t: number; arrivedAt: number } | null = null;
   let late: { since: number; byMs: number } | null = null;
-  let pacedRun = 0;
+  /** The running mean of the wait between messages, in which one stall counts for little. */
+  let paceMs = SLOT_MS;
 
   function hasStayedLate(byMs: number, arrivedAt: number, waitedMs: number): boolean {
     if (byMs <= LATE_MS) late = null;
@@ -36,16 +36,20 @@ export function createStamper(): Stamper {
     if (!previous) return arrivedAt;
     const stepMs = ts - previous.ts;
     const waitedMs = arrivedAt - previous.arrivedAt;
-    pacedRun = waitedMs >= PACED_MS ? pacedRun + 1 : 0;
+    paceMs += (Math.min(waitedMs, 2 * SLOT_MS) - paceMs) / PACE_SMOOTHING;
+    const isPaced = paceMs >= PACED_MS;
 
-    // A stopped or slow sensor clock would crowd evenly paced readings into one slot. Arrival
-    // stands in for it, held to the beat so that jitter does not straddle a slot's edge.
-    if (!(stepMs > 0) || (stepMs < SLOT_MS && pacedRun >= PACED_RUN)) {
+    // Arrival stands in for a clock that has stopped or counts in another unit. It is held to the
+    // beat, so that jitter does not straddle a slot's edge.
+    const crawls = stepMs <= (isPaced ? SLOT_MS / 4 : 0);
+    const races = previous.t + stepMs > arrivedAt + SLOT_MS / 2;
+    if (crawls || races) {
       late = null;
-      const beat = previous.t + SLOT_MS;
-      return arrivedAt >= beat && arrivedAt < beat + BEAT_SLACK_MS ? beat : arrivedAt;
+      const beat = Math.min(previous.t + SLOT_MS, arrivedAt);
+      return arrivedAt - beat < SLOT_MS ? beat : arrivedAt;
     }
-    const t = Math.min(previous.t + stepMs, arrivedAt);
+    // A slow clock would crowd evenly paced readings into one slot.
+    const t = Math.min(previous.t + (isPaced && stepMs < SLOT_MS ? SLOT_MS : stepMs), arrivedAt);
     return hasStayedLate(arrivedAt - t, arrivedAt, waitedMs) ? arrivedAt : t;
   }
 
