@@ -25,12 +25,14 @@ function stretchesOf(
   let backedOut = false;
   let tipM = 0;
   let next = 0;
+  let deepenedAt = 0;
 
   for (const { depthM, t } of marks) {
     if (Math.abs(depthM - tipM) <= DEPTH_TOLERANCE_M) continue;
     const end = byTime.right(weighed, t);
     if (depthM > tipM) {
       stretches.push({ fromM: tipM, toM: depthM, readings: weighed.slice(next, end) });
+      deepenedAt = end;
     } else {
       const kept = stretches.filter((stretch) => stretch.fromM < depthM - DEPTH_TOLERANCE_M);
       backedOut ||= kept.length < stretches.length;
@@ -40,10 +42,11 @@ function stretchesOf(
     next = end;
   }
 
-  // The last row runs on to the last load, so that a spin-out after the last mark shows in it.
+  // The last row runs on to the last load, so that a spin-out shows in it, also when a shallower
+  // reading of the tape follows.
   const last = stretches.at(-1);
-  const loadEnd = weighed.findLastIndex((entry) => entry.loaded) + 1;
-  if (last) last.readings = last.readings.concat(weighed.slice(next, loadEnd));
+  const loadEnd = weighed.findLastIndex((entry) => entry.loaded || entry.loadedTurns > 0) + 1;
+  if (last) last.readings = last.readings.concat(weighed.slice(deepenedAt, loadEnd));
   return { stretches, backedOut };
 }
 
@@ -75,8 +78,11 @@ export function deriveDepthLog(
   const endsUnloaded = tipM - (loadedRow?.toM ?? 0) > pile.depthStepM + DEPTH_TOLERANCE_M;
 
   if (!loadedRow || endsUnloaded) return { rows, backedOut, endsUnloaded };
+  const joined = rows.slice(lastLoaded);
+  const maxNm = max(joined, (row) => row.maxNm) ?? null;
+  const turns = sum(joined, (row) => row.turns);
   return {
-    rows: [...rows.slice(0, lastLoaded), { ...loadedRow, toM: tipM }],
+    rows: [...rows.slice(0, lastLoaded), { ...loadedRow, toM: tipM, maxNm, turns }],
     backedOut,
     endsUnloaded,
   };

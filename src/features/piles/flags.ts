@@ -14,13 +14,14 @@ const REMARKS: readonly FlagCode[] = ["continued", "depthEdited", "poorGps"];
 
 export const castsDoubt = (flag: Flag): boolean => !REMARKS.includes(flag.code);
 
-function silentMsInWindows({ windows }: PileRecord, weighed: readonly WeighedReading[]): number {
-  return sum(weighed, ({ reading }, index) => {
-    const window = windows[reading.windowIndex ?? -1];
-    if (!window) return 0;
-    const silentMs =
-      reading.t - Math.max(window.startedAt, weighed[index - 1]?.reading.t ?? -Infinity);
-    return silentMs >= GAP_MS ? silentMs : 0;
+function silentMsInWindows(record: PileRecord, weighed: readonly WeighedReading[]): number {
+  return sum(weighed, ({ reading: { t } }, index) => {
+    const fromT = weighed[index - 1]?.reading.t ?? record.pile.startedAt;
+    if (t - fromT < GAP_MS) return 0;
+    return sum(record.windows, ({ startedAt, stoppedAt }) => {
+      const silentMs = Math.min(t, stoppedAt ?? t) - Math.max(fromT, startedAt);
+      return silentMs >= GAP_MS ? silentMs : 0;
+    });
   });
 }
 
@@ -51,7 +52,7 @@ export function raiseFlags(
     6,
   );
   const unloadedTurns = roundTo(
-    sum(afterLoad.filter(inWindow), (entry) => entry.turns),
+    sum(afterLoad.filter(inWindow), (entry) => entry.turns - entry.loadedTurns),
     6,
   );
   const seenTurns = turnsSeenDespiteReset(windows);

@@ -17,7 +17,6 @@ export type WeighedReading = {
   /** How far the count rose since the reading before. */
   turns: number;
   loadedTurns: number;
-  afterBreak: boolean;
 };
 
 const isTurning = (reading: Reading): boolean => reading.rpm > 0 && reading.torqueNm > 0;
@@ -34,8 +33,7 @@ export function weighReadings(record: PileRecord, readings: readonly Reading[]):
   );
 
   return readings.map((reading, index) => {
-    const afterBreak = breaks.has(reading.seq);
-    const before = afterBreak ? undefined : readings[index - 1];
+    const before = breaks.has(reading.seq) ? undefined : readings[index - 1];
     const fromCount =
       before?.rotationCount ?? record.windows[reading.windowIndex ?? -1]?.startCount ?? Infinity;
     const turns = Math.max(0, reading.rotationCount - fromCount);
@@ -43,21 +41,20 @@ export function weighReadings(record: PileRecord, readings: readonly Reading[]):
     // Leaving out turns that a gap hid would overstate the advance per turn.
     const loadedIntoGap =
       before !== undefined && reading.t - before.t >= GAP_MS && isLoaded(before);
-    return { reading, loaded, turns, loadedTurns: loaded || loadedIntoGap ? turns : 0, afterBreak };
+    return { reading, loaded, turns, loadedTurns: loaded || loadedIntoGap ? turns : 0 };
   });
 }
 
 /** The readings under load within one turn of the last such reading, latest first. */
 export function lastTurn<T extends { rotationCount: number }>(
-  weighed: readonly { reading: T; loaded: boolean; afterBreak?: boolean }[],
+  weighed: readonly { reading: T; loaded: boolean }[],
 ): T[] {
   const turn: T[] = [];
   for (let index = weighed.findLastIndex((entry) => entry.loaded); index >= 0; index -= 1) {
-    const { reading, loaded, afterBreak } = weighed[index]!;
+    const { reading, loaded } = weighed[index]!;
     const turnsBack = (turn[0] ?? reading).rotationCount - reading.rotationCount;
     if (turnsBack < 0 || turnsBack > 1 + 1e-9) break;
     if (loaded) turn.push(reading);
-    if (afterBreak) break;
   }
   return turn;
 }
