@@ -9,8 +9,9 @@ import { allReadings, lastReadingTime } from "@/features/piles/repositories/read
 import { findRecord, saveCompletedRecord } from "@/features/piles/repositories/recordRepository";
 import { openWindow } from "@/features/piles/rotations";
 import type { DepthRow, PileRecord, Reading } from "@/features/piles/types";
+import { oneAtATime } from "@/lib/oneAtATime";
 
-import { blankRecord, type NewPile } from "./drive/drive";
+import { blankRecord, type Drive, type NewPile } from "./drive/drive";
 import { cutOffRecord, finishedRecord } from "./drive/endings";
 import type { Press } from "./drive/step";
 import { openSession, type Opening, type Session } from "./session";
@@ -51,6 +52,8 @@ export function createRecorder(parts: RecorderParts): Recorder {
   }));
   let session: Session | null = null;
   let depthLog: (Pick<PileRecord, "marks" | "windows"> & { rows: DepthRow[] }) | null = null;
+  // A second tap waits for the first, and then finds nothing left to do.
+  const inTurn = oneAtATime();
 
   function open(opening: Opening): void {
     const stranded = store.getState().stranded?.record;
@@ -78,6 +81,26 @@ export function createRecorder(parts: RecorderParts): Recorder {
     if (!session) store.setState({ drive: null, stranded: null, unsavedCount: null });
   }
 
+  function end(
+    ending: (closing: Session, drive: Drive, now: number) => Promise<void>,
+  ): Promise<void> {
+    const closing = session;
+    return inTurn(async () => {
+      if (!closing || closing !== session) return;
+      await closing.end((drive, now) => ending(closing, drive, now));
+      await release();
+    });
+  }
+
+  function settleStranded(
+    choice: (record: PileRecord, readings: Reading[]) => Promise<void> | void,
+  ): Promise<void> {
+    return inTurn(async () => {
+      const record = store.getState().stranded?.record;
+      if (record) await choice(record, await allReadings(db, record.pile.id));
+    });
+  }
+
   return {
     store,
     begin(pile) {
@@ -96,44 +119,31 @@ export function createRecorder(parts: RecorderParts): Recorder {
       return taken;
     },
     flush: async () => session?.queue.flush() ?? true,
-    async finish() {
-      if (!session) return;
-      const { queue, readings } = session;
-      await session.end(async (drive, now) => {
+    finish: () =>
+      end(async ({ queue, readings }, drive, now) => {
         if (!(await queue.flush())) throw new Error("Some readings are not saved yet.");
         await complete(drive.record, finishedRecord(drive, now), readings());
-      });
-      await release();
-    },
-    async discard() {
-      if (!session) return;
-      const { queue } = session;
-      await session.end(({ record }) =>
+      }),
+    discard: () =>
+      end(({ queue }, { record }) =>
         queue.abandonAfter(() => deletePile(db, record.pile, clock.wallMs())),
-      );
-      await release();
-    },
+      ),
     async findStranded() {
-      const record = await findRecordingPile(db);
+      const record = session ? null : await findRecordingPile(db);
       if (!record) return;
       store.setState({
         stranded: { record, lastReadingT: await lastReadingTime(db, record.pile.id) },
       });
     },
-    async resumeStranded() {
-      const record = store.getState().stranded?.record;
-      if (record)
-        open({ record, readings: await allReadings(db, record.pile.id), reopenedAs: "resumed" });
-    },
-    async finishStranded() {
-      const record = store.getState().stranded?.record;
-      if (!record) return;
-      const readings = await allReadings(db, record.pile.id);
-      // After STOP, with the pile at rest, the cut cost nothing.
-      const wasDriving = openWindow(record.windows) !== null || (readings.at(-1)?.rpm ?? 0) > 0;
-      await complete(record, cutOffRecord(record, readings, wasDriving), readings);
-      await release();
-    },
+    resumeStranded: () =>
+      settleStranded((record, readings) => open({ record, readings, reopenedAs: "resumed" })),
+    finishStranded: () =>
+      settleStranded(async (record, readings) => {
+        // After STOP, with the pile at rest, the cut cost nothing.
+        const wasDriving = openWindow(record.windows) !== null || (readings.at(-1)?.rpm ?? 0) > 0;
+        await complete(record, cutOffRecord(record, readings, wasDriving), readings);
+        await release();
+      }),
     async continuePile(pileId) {
       const finished = await findRecord(db, pileId);
       if (finished?.pile.status !== "completed" || session)

@@ -138,7 +138,6 @@ export function openSession(
     readings: packed.unpack,
     apply,
     async end(ending) {
-      if (held) throw new Error("The pile is being closed already.");
       const waiting: [DriveInput, number][] = (held = []);
       try {
         await ending(drive, now());
