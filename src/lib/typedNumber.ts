@@ -48,6 +48,25 @@ function readDigits(digits: string, quantity: Quantity, formats: Formats): Typed
   return { value: Number(`${groups[1].replace(/\D/g, "")}.${groups[3] ?? ""}`) };
 }
 
+function readUnsigned(text: string, quantity: Quantity, formats: Formats): TypedNumber {
+  const { symbol } = formats.units[quantity];
+  const tape = symbol === "ft" ? FEET_AND_INCHES.exec(text) : null;
+  if (tape) {
+    const [, feet, inchesAfterFeet, inchesAlone] = tape;
+    const inches = Number((inchesAfterFeet ?? inchesAlone)?.replace(",", "."));
+    if (feet && inches >= 12) return { fault: "tooManyInches" };
+    return { value: Number(feet ?? 0) + inches / 12 };
+  }
+
+  const [, digits, unit] = /^([\d.,](?:[\d., ']*[\d.,])?) ?(.*)$/.exec(text) ?? [];
+  if (!digits) return NOT_A_NUMBER;
+  if (unit && !SPELLINGS[symbol]?.test(unit)) {
+    const known = Object.values(SPELLINGS).some((spelling) => spelling.test(unit));
+    return known ? { fault: "otherUnit" } : NOT_A_NUMBER;
+  }
+  return readDigits(digits, quantity, formats);
+}
+
 /** Reads a number as people type it, and never guesses between two readings. */
 export function readTypedNumber(typed: string, quantity: Quantity, formats: Formats): TypedNumber {
   const text = typed
@@ -61,21 +80,8 @@ export function readTypedNumber(typed: string, quantity: Quantity, formats: Form
     .toLowerCase();
   if (text === "") return { value: null };
 
-  const { symbol } = formats.units[quantity];
-  const tape = symbol === "ft" ? FEET_AND_INCHES.exec(text) : null;
-  if (tape) {
-    const [, feet, inchesAfterFeet, inchesAlone] = tape;
-    const inches = Number((inchesAfterFeet ?? inchesAlone)?.replace(",", "."));
-    if (feet && inches >= 12) return { fault: "tooManyInches" };
-    return { value: Number(feet ?? 0) + inches / 12 };
-  }
-
-  const [, sign, digits, unit] = /^([+-]?) ?([\d.,](?:[\d., ']*[\d.,])?) ?(.*)$/.exec(text) ?? [];
-  if (!digits) return NOT_A_NUMBER;
-  if (unit && !SPELLINGS[symbol]?.test(unit)) {
-    const known = Object.values(SPELLINGS).some((spelling) => spelling.test(unit));
-    return known ? { fault: "otherUnit" } : NOT_A_NUMBER;
-  }
-  const read = readDigits(digits, quantity, formats);
-  return sign === "-" && "value" in read && read.value ? { value: -read.value } : read;
+  const read = readUnsigned(text.replace(/^[+-] ?/, ""), quantity, formats);
+  if (!text.startsWith("-")) return read;
+  if ("grouped" in read) return { ...read, grouped: -read.grouped, fractional: -read.fractional };
+  return "value" in read && read.value ? { value: -read.value } : read;
 }

@@ -75,7 +75,7 @@ export function torqueAxis(highestNm: number, tickCount: number, formats: Format
     scale: scaleLinear([0, top / perSi], [0, 1]),
     ticks: ticks.map((value) => ({
       torqueNm: value / perSi,
-      text: value >= 1000 ? `${formats.number(value / 1000, 1)}k` : formats.number(value),
+      text: value >= 1000 ? `${formats.number(value / 1000, 2)}k` : formats.number(value),
     })),
   };
 }
