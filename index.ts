@@ -3,6 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { createElement } from "react";
 import TcpSocket from "react-native-tcp-socket";
 
+import { backupFiles } from "@/services/native/backupFiles";
 import { clock } from "@/services/native/clock";
 import { cues } from "@/services/native/cues";
 import { createDeviceLink } from "@/services/native/deviceLink";
@@ -26,6 +27,7 @@ const services: Services = {
   locator,
   network: createNetwork(),
   files,
+  backupFiles,
   printer,
   shareSheet,
   mailer,

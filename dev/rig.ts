@@ -1,5 +1,6 @@
 import { sampleControls } from "./samples/load";
 import { services } from "./services";
+import { backupFileControls } from "./standIns/backupFiles";
 import { clockControls } from "./standIns/clock";
 import { cueControls } from "./standIns/cues";
 import { fileControls } from "./standIns/files";
@@ -19,6 +20,7 @@ export const rig = {
   network: networkControls,
   storage: storageControls,
   files: fileControls,
+  backupFiles: backupFileControls,
   printer: printerControls,
   mailer: mailerControls,
   outputs: outputControls,

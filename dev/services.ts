@@ -3,6 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { logoPicker } from "@/services/native/logoPicker";
 import type { Services } from "@/services/types";
 
+import { backupFiles } from "./standIns/backupFiles";
 import { clock } from "./standIns/clock";
 import { cues } from "./standIns/cues";
 import { files } from "./standIns/files";
@@ -22,6 +23,7 @@ export const services: Services = {
   locator,
   network,
   files,
+  backupFiles,
   printer,
   shareSheet,
   mailer,

@@ -1,6 +1,8 @@
 import type { SqlConnection } from "@/db/connection";
 import type { PhoneLocale } from "@/lib/locale";
 
+import type { BackupFiles } from "./backupFiles";
+
 export type Unsubscribe = () => void;
 
 export type Clock = {
@@ -107,6 +109,7 @@ export type Services = {
   locator: Locator;
   network: Network;
   files: Files;
+  backupFiles: BackupFiles;
   printer: Printer;
   shareSheet: ShareSheet;
   mailer: Mailer;

@@ -36,6 +36,9 @@ export function tidyCache(): void {
   sweepExpired();
 }
 
+/** A free temporary name. The file itself is not created. */
+export const newPendingFile = (): File => new File(cacheFolder(PENDING_FOLDER), randomUUID());
+
 // Takes a URI, since a `File` follows its move, and a late discard would delete the kept file.
 export function pendingFileAt(uri: string): PendingFile {
   return {
@@ -54,7 +57,7 @@ export function pendingFileAt(uri: string): PendingFile {
 
 export const files: Files = {
   async startText() {
-    const file = new File(cacheFolder(PENDING_FOLDER), randomUUID());
+    const file = newPendingFile();
     file.create();
     return {
       ...pendingFileAt(file.uri),

@@ -4,9 +4,11 @@ import type { SqlConnection, SqlValue } from "@/db/connection";
 
 const FILE_NAME = "pilewright.db";
 
-export async function openDatabase(): Promise<SqlConnection> {
+export const openDatabase = (): Promise<SqlConnection> => openSqliteFile(FILE_NAME);
+
+export async function openSqliteFile(name: string, folderUri?: string): Promise<SqlConnection> {
   // By default Android shares one handle between opens, and closes it when the first is collected.
-  const file = await openDatabaseAsync(FILE_NAME, { useNewConnection: true });
+  const file = await openDatabaseAsync(name, { useNewConnection: true }, folderUri);
   return {
     async query(sql, params) {
       const statement = await file.prepareAsync(sql);

@@ -1,3 +1,13 @@
-export function BackupLines(): null {
-  return null;
+import type { ReactElement } from "react";
+
+import { CreateLine } from "./CreateLine";
+import { RestoreLine } from "./RestoreLine";
+
+export function BackupLines(): ReactElement {
+  return (
+    <>
+      <CreateLine />
+      <RestoreLine />
+    </>
+  );
 }
