@@ -1,0 +1,26 @@
+import type { ReadPages } from "../source";
+import type { ReportedPile, ReportOrder } from "../types";
+import type { Cells, Column } from "./cells";
+
+/** The columns that follow the job's and the pile's ID. `emit` takes rows that are joined already. */
+export type Sheet = {
+  columns: readonly { title: string }[];
+  write(
+    pile: ReportedPile,
+    emit: (rows: string[]) => Promise<void>,
+    readPages: ReadPages,
+  ): Promise<void>;
+};
+
+/** Where a pile stands and how it ended. */
+export function outcomeColumns(
+  { wording: { t } }: ReportOrder,
+  cells: Cells,
+): Column<ReportedPile>[] {
+  return [
+    cells.number(t("reports.latitude"), 6, ({ pile }) => pile.latitude),
+    cells.number(t("reports.longitude"), 6, ({ pile }) => pile.longitude),
+    cells.figure(t("reports.finalDepth"), "depth", ({ pile }) => pile.depthM),
+    cells.figure(t("piles.totalRotations"), "turns", ({ summary }) => summary.totalRotations),
+  ];
+}

@@ -1,0 +1,39 @@
+import type { PileSource } from "../source";
+import type { ReportedPile, ReportOrder } from "../types";
+import { cellsFor, ROW_END, type Column } from "./cells";
+import { depthLogSheet } from "./depthLogSheet";
+import { pilesSheet } from "./pilesSheet";
+import { readingsSheet } from "./readingsSheet";
+
+/** Without it, Excel reads the file in the computer's own code page. */
+const BYTE_ORDER_MARK = "\ufeff";
+
+const SHEETS = { readings: readingsSheet, piles: pilesSheet, depthLog: depthLogSheet };
+
+/** Holds one page of rows at a time, however large the job. */
+export async function writeCsv(
+  order: ReportOrder,
+  source: PileSource,
+  append: (text: string) => Promise<void>,
+): Promise<void> {
+  const { job } = order;
+  const { t, formats } = order.wording;
+  const cells = cellsFor(formats);
+  const sheet = SHEETS[order.content.sheet](order, cells);
+  const identity: Column<ReportedPile>[] = [
+    cells.words(t("jobs.name"), () => job.name),
+    cells.words(t("jobs.jobNumber"), () => job.jobNumber),
+    cells.words(t("jobs.client"), () => job.client),
+    cells.words(t("jobs.siteAddress"), () => job.siteAddress),
+    cells.words(t("piles.code"), ({ pile }) => pile.pileCode),
+  ];
+
+  const titles = [...identity, ...sheet.columns].map(({ title }) => cells.text(title));
+  await append(BYTE_ORDER_MARK + titles.join(cells.separator) + ROW_END);
+  await source.forEachPile((pile, readPages) => {
+    const lead = cells.join(identity, pile) + cells.separator;
+    const emit = (rows: string[]): Promise<void> =>
+      append(rows.map((row) => lead + row + ROW_END).join(""));
+    return sheet.write(pile, emit, readPages);
+  });
+}
