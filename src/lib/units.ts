@@ -36,6 +36,8 @@ export type Quantity =
   | "angle"
   | "rpm"
   | "turns"
+  /** A window's counts, finer than the total so that they add up to it. */
+  | "count"
   | "factor";
 
 export function unitsFor({ torqueUnit, depthUnit }: UnitChoice): Record<Quantity, Unit> {
@@ -66,6 +68,7 @@ export function unitsFor({ torqueUnit, depthUnit }: UnitChoice): Record<Quantity
     angle: { symbol: "°", perSi: 1, decimals: 1, padded: true },
     rpm: { symbol: "", perSi: 1, decimals: 1 },
     turns: { symbol: "", perSi: 1, decimals: 1 },
+    count: { symbol: "", perSi: 1, decimals: 2 },
     factor: { symbol: "", perSi: 1, decimals: 2 },
   };
 }

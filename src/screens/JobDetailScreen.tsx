@@ -16,7 +16,7 @@ import type { ScreenProps } from "./routes";
 
 export function JobDetailScreen({ navigation, route }: ScreenProps<"JobDetail">): ReactElement {
   const { t } = useWording();
-  const { jobId } = route.params;
+  const { jobId, finishedId } = route.params;
   const job = useJob(jobId);
   const piles = usePiles(jobId);
   const recordingJobId = useRecording(({ drive }) => drive?.record.pile.jobId);
@@ -69,6 +69,7 @@ export function JobDetailScreen({ navigation, route }: ScreenProps<"JobDetail">)
       <PileList
         job={job.data}
         piles={piles.data}
+        finishedId={finishedId}
         recordingRow={<RecordingRow onOpen={openRecording} />}
         onOpen={({ id }) => navigation.navigate("PileDetail", { jobId, pileId: id })}
       />

@@ -23,7 +23,7 @@ export function PileRecordingScreen({
       job={job.data}
       piles={piles.data}
       onOpenDevice={() => navigation.navigate("DeviceConnect")}
-      onClosed={() => navigation.popTo("JobDetail", { jobId })}
+      onClosed={(finishedId) => navigation.popTo("JobDetail", { jobId, finishedId })}
     />
   );
 }

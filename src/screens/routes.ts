@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 export type Routes = {
   Jobs: undefined;
   JobForm: { jobId?: string };
-  JobDetail: { jobId: string };
+  JobDetail: { jobId: string; finishedId?: string };
   DeviceConnect: undefined;
   PileRecording: { jobId: string };
   PileDetail: { jobId: string; pileId: string };

@@ -25,7 +25,7 @@ export function OptionStrip<T extends string>({
     <View
       role={kind === "tab" ? "tablist" : "radiogroup"}
       aria-label={label}
-      className="flex-row rounded-lg bg-well"
+      className="flex-row flex-wrap rounded-lg bg-well"
     >
       {options.map((option) => {
         const chosen = option.value === value;
@@ -34,7 +34,7 @@ export function OptionStrip<T extends string>({
             key={option.value}
             role={kind}
             {...(kind === "tab" ? { "aria-selected": chosen } : { "aria-checked": chosen })}
-            className="min-h-14 shrink grow p-1 active:opacity-60"
+            className="min-h-14 max-w-full grow p-1 active:opacity-60"
             onPress={() => onChange(option.value)}
           >
             <View

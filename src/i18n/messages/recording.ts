@@ -4,12 +4,6 @@ export const recording = {
   start: { en: "START", fr: "DÉPART", pt: "INICIAR", de: "START" },
   stop: { en: "STOP", fr: "ARRÊT", pt: "PARAR", de: "STOPP" },
   finish: { en: "Finish pile", fr: "Terminer", pt: "Concluir", de: "Abschließen" },
-  finished: {
-    en: "Pile saved",
-    fr: "Pieu enregistré",
-    pt: "Estaca salva",
-    de: "Pfahl gespeichert",
-  },
   finishFailed: {
     en: "The pile is not finished yet",
     fr: "Le pieu n’est pas encore terminé",

@@ -23,10 +23,10 @@ export function PileHistory({ record: { pile, windows, events } }: PileView): Re
       {windows.map((window) => (
         <Line
           key={window.id}
-          label={`${formats.figure("turns", window.startCount)} → ${formats.figure("turns", window.stopCount)}`}
+          label={`${formats.figure("count", window.startCount)} → ${formats.figure("count", window.stopCount)}`}
           hint={`${elapsed(window.startedAt)}–${elapsed(window.stoppedAt ?? window.startedAt)}`}
           value={t("piles.rotationsShort", {
-            turns: formats.figure("turns", totalRotations([window])),
+            turns: formats.figure("count", totalRotations([window])),
           })}
         />
       ))}

@@ -1,7 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { toast } from "sonner-native";
 
 import { RemovalPrompt } from "@/components/common/RemovalPrompt";
 import { WriteFault } from "@/components/common/WriteFault";
@@ -15,7 +14,12 @@ import { useNewPile } from "../hooks/useNewPile";
 import { useRecorder, useRecording } from "../hooks/useRecorder";
 import { RecordingLayout } from "./RecordingLayout";
 
-type Props = { job: Job; piles: readonly ListedPile[]; onOpenDevice(): void; onClosed(): void };
+type Props = {
+  job: Job;
+  piles: readonly ListedPile[];
+  onOpenDevice(): void;
+  onClosed(finishedId?: string): void;
+};
 
 /** A live preview until the pile is created; then the recording, until Finish or Discard. */
 export function RecordingPage({ job, piles, onOpenDevice, onClosed }: Props): ReactElement {
@@ -23,15 +27,12 @@ export function RecordingPage({ job, piles, onOpenDevice, onClosed }: Props): Re
   const recorder = useRecorder();
   const newPile = useNewPile(job.id, piles);
   const code = useRecording(({ drive }) => drive?.record.pile.pileCode);
+  const pileId = useRecording(({ drive }) => drive?.record.pile.id);
   const [discarding, setDiscarding] = useState(false);
   useGuidanceFor(job);
 
   const finishing = useMutation({
-    async mutationFn() {
-      await recorder.finish();
-      toast.success(t("recording.finished"));
-      onClosed();
-    },
+    mutationFn: () => recorder.finish().then(() => onClosed(pileId)),
   });
 
   const actions = code !== undefined && (
@@ -67,7 +68,7 @@ export function RecordingPage({ job, piles, onOpenDevice, onClosed }: Props): Re
           title={t("recording.discardTitle", { code })}
           message={t("piles.deleteHint")}
           verb={t("common.discard")}
-          onRemove={() => recorder.discard().then(onClosed)}
+          onRemove={() => recorder.discard().then(() => onClosed())}
           onClose={() => setDiscarding(false)}
         />
       )}
