@@ -5,17 +5,19 @@ import { createListeners } from "@/lib/listeners";
 import type { Clock, LocationFix } from "@/services/types";
 
 import { createVirtualClock } from "../../dev/crew/virtualClock";
-import { openSqlite } from "./sqlite";
+import { freshDatabase, openSqlite } from "./sqlite";
 
 export const MORNING = Date.UTC(2026, 5, 10, 15);
 const TICK_MS = 50;
+// Copying a migrated file is much quicker than migrating each of thousands.
+const migratedFile = freshDatabase().then(({ file }) => file.export());
 
 /** SQLite runs in memory, so every write that can finish has done so after one turn of the loop. */
 export const settle = () => setImmediate();
 
 /** What outlives the app on a phone: its clocks and its disk. */
 export async function openHandset() {
-  const { connection, disk, file } = await openSqlite();
+  const { connection, disk, file } = await openSqlite((await migratedFile).slice());
   const time = createVirtualClock(MORNING, "America/Vancouver");
   let commitGate: Promise<void> | undefined;
   let openGate: (() => void) | undefined;
