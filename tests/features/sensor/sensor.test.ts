@@ -1,3 +1,4 @@
+import { wire } from "../../support/scriptedLink";
 import { openSite } from "../../support/site";
 
 async function watchedSensor() {
@@ -96,4 +97,20 @@ test("a new address is dialled, and the same one changes nothing", async () => {
   site.sensor.setAddress({ ...far.dials[0] });
   site.sensor.setAddress({ host: "other", port: 2 });
   expect(far.dials.slice(1)).toEqual([{ host: "other", port: 2 }]);
+});
+
+test("half a message from one connection is dropped, and never completed by the next", async () => {
+  const { site, far, wait } = await watchedSensor();
+  far.write(wire().slice(0, 60));
+  far.end();
+  wait(1000);
+  far.write(wire().slice(60));
+  expect(site.sensor.store.getState()).toMatchObject({ latest: null, droppedCount: 2 });
+});
+
+test("a message behind one that was cut at a colon is delivered when the stream pauses", async () => {
+  const { site, far, wait } = await watchedSensor();
+  far.write(`{"type":${wire()}`);
+  wait(300);
+  expect(site.sensor.store.getState()).toMatchObject({ status: "connected", droppedCount: 1 });
 });
