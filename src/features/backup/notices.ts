@@ -1,61 +1,22 @@
-import { isJobNumber, JOB_NUMBERS } from "@/features/jobs/jobRules";
-import type { JobDetails } from "@/features/jobs/types";
-import type { Wording } from "@/i18n/wording";
-
 import type { Arrival, JobPlan } from "./types";
 
-const CRITERIA_LABELS = {
-  targetTorqueNm: "criteria.target",
-  minDepthM: "criteria.minDepth",
-  ratingNm: "criteria.rating",
-  plannedAngleDeg: "criteria.angle",
-  angleToleranceDeg: "criteria.tolerance",
-  helixPitchM: "criteria.pitch",
-  ktPerM: "criteria.kt",
-  safetyFactor: "criteria.safetyFactor",
-  judgedTorque: "criteria.judged",
-  finalLengthM: "criteria.finalLength",
-} as const;
+type Notice = { kind: "clash" | "differs" | "wasRecording" | "renamed"; lines: string[] };
 
-function labelOf(key: keyof JobDetails, { t }: Wording): string {
-  return t(isJobNumber(key) || key === "judgedTorque" ? CRITERIA_LABELS[key] : `jobs.${key}`);
-}
+/** The line never breaks between an ID and its suffix. */
+const becomes = (from: string, to: string): string => `${from} → ${to.replaceAll(" ", "\u00a0")}`;
 
-function valueOf(job: JobDetails | null, key: keyof JobDetails, { t, formats }: Wording): string {
-  const value = job?.[key] ?? null;
-  if (value === null) return t("common.notSet");
-  if (key === "judgedTorque") {
-    return t(value === "final" ? "piles.finalTorque" : "criteria.finalLengthAverage");
-  }
-  return isJobNumber(key) ? formats.withUnit(JOB_NUMBERS[key][0], Number(value)) : String(value);
-}
-
-type Notice = {
-  kind: "clash" | "differs" | "wasRecording" | "detailsDiffer" | "renamed";
-  lines: string[];
-};
-
-/** All about a job that does not arrive just as the backup has it. */
-export function noticesOf(job: JobPlan, wording: Wording): Notice[] {
-  const { t } = wording;
+/** The piles of a job that do not arrive just as the backup has them. */
+export function noticesOf({ arrivals, renamed }: JobPlan): Notice[] {
   const copies = (because: Arrival["copyBecause"]): string[] =>
-    job.arrivals
+    arrivals
       .filter((pile) => pile.copyBecause === because)
-      .map((pile) => `${pile.inBackup.pileCode} → ${pile.pileCode}`);
-  const details = job.differingDetails.flatMap((key) => [
-    labelOf(key, wording),
-    `· ${t("backup.valueHere", { value: valueOf(job.here, key, wording) })}`,
-    `· ${t("backup.valueInBackup", { value: valueOf(job.inBackup, key, wording) })}`,
-  ]);
+      .map((pile) => becomes(pile.inBackup.pileCode, pile.pileCode));
+  const finished = arrivals.filter((pile) => pile.wasRecording);
   const notices: Notice[] = [
     { kind: "clash", lines: copies("clash") },
     { kind: "differs", lines: copies("differs") },
-    {
-      kind: "wasRecording",
-      lines: job.arrivals.filter((pile) => pile.wasRecording).map((pile) => pile.pileCode),
-    },
-    { kind: "detailsDiffer", lines: details },
-    { kind: "renamed", lines: job.renamed.map((pile) => `${pile.inBackup} → ${pile.here}`) },
+    { kind: "wasRecording", lines: finished.map((pile) => pile.pileCode) },
+    { kind: "renamed", lines: renamed.map((pile) => becomes(pile.inBackup, pile.here)) },
   ];
   return notices.filter(({ lines }) => lines.length > 0);
 }

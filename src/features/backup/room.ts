@@ -2,7 +2,8 @@ import type { BackupFiles } from "@/services/backupFiles";
 
 import { BackupRefusal } from "./refusal";
 
-export const BACKUP_MAX_BYTES = 1_000_000_000;
+/** About 19 million readings, and under the 2 GiB at which a 32-bit file size overflows. */
+export const BACKUP_MAX_BYTES = 2_000_000_000;
 
 /** Left free, so that a backup is never the reason why a recording cannot be saved. */
 const RESERVE_BYTES = 50_000_000;

@@ -178,7 +178,8 @@ export const backup = {
     pt: "Criado em {{date}}, às {{time}}.",
     de: "Erstellt am {{date}} um {{time}}.",
   },
-  holds: { en: "In the file", fr: "Contenu", pt: "No arquivo", de: "In der Datei" },
+  here: { en: "This phone", fr: "Ce téléphone", pt: "Este celular", de: "Dieses Gerät" },
+  inBackup: { en: "In the file", fr: "Sauvegarde", pt: "No arquivo", de: "In der Datei" },
   toAdd: { en: "To add", fr: "À ajouter", pt: "A adicionar", de: "Davon neu" },
   added: { en: "Added", fr: "Ajouté", pt: "Adicionado", de: "Übernommen" },
   jobCount_zero: {
@@ -236,21 +237,15 @@ export const backup = {
     de: "Schon unter anderem Namen auf diesem Gerät",
   },
   detailsDiffer: {
-    en: "The job’s details differ. This phone keeps its own.",
-    fr: "Les détails du chantier diffèrent. Ce téléphone garde les siens.",
-    pt: "Os dados da obra diferem. Este celular mantém os seus.",
-    de: "Die Angaben zur Baustelle weichen ab. Dieses Gerät behält seine.",
+    en: "The job’s details differ",
+    fr: "Les détails du chantier diffèrent",
+    pt: "Os dados da obra diferem",
+    de: "Die Angaben weichen ab",
   },
-  valueHere: {
-    en: "This phone: {{value}}",
-    fr: "Ce téléphone : {{value}}",
-    pt: "Este celular: {{value}}",
-    de: "Dieses Gerät: {{value}}",
-  },
-  valueInBackup: {
-    en: "Backup: {{value}}",
-    fr: "Sauvegarde : {{value}}",
-    pt: "Backup: {{value}}",
-    de: "Sicherung: {{value}}",
+  detailsDifferHint: {
+    en: "This phone keeps its own and judges all the piles by them. Edit the job to change them.",
+    fr: "Ce téléphone garde les siens et les applique à tous les pieux. Modifiez le chantier pour les changer.",
+    pt: "Este celular mantém os seus e os aplica a todas as estacas. Edite a obra para alterá-los.",
+    de: "Dieses Gerät behält seine und bewertet alle Pfähle danach. Zum Ändern bearbeiten Sie die Baustelle.",
   },
 } as const satisfies Area;

@@ -7,14 +7,15 @@ import { useWording } from "@/i18n/wording";
 
 import { noticesOf } from "../notices";
 import type { JobPlan } from "../types";
+import { DifferingDetails } from "./DifferingDetails";
 
 /** Shows nothing for a job that is the same on both phones. */
 export function JobChanges({ job }: { job: JobPlan }): ReactElement | null {
-  const wording = useWording();
-  const { t } = wording;
-  const notices = noticesOf(job, wording);
+  const { t } = useWording();
+  const notices = noticesOf(job);
+  const differs = job.differingDetails.length > 0;
   const adds = !job.here || job.arrivals.length > 0;
-  if (!adds && notices.length === 0) return null;
+  if (!adds && !differs && notices.length === 0) return null;
 
   const piles = t("jobs.pileCount", { count: job.arrivals.length });
   return (
@@ -38,6 +39,7 @@ export function JobChanges({ job }: { job: JobPlan }): ReactElement | null {
           hint={lines.join("\n")}
         />
       ))}
+      {differs && <DifferingDetails job={job} />}
     </View>
   );
 }

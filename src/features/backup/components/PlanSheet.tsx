@@ -79,7 +79,7 @@ export function PlanSheet({ plan, onRestore, onClose }: Props): ReactElement {
         <View className="flex-row gap-3">
           <Tally
             testID="backup-holds"
-            label={t("backup.holds")}
+            label={t("backup.inBackup")}
             jobs={plan.jobs.length}
             piles={plan.pileCount}
           />
