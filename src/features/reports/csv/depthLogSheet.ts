@@ -10,7 +10,7 @@ export function depthLogSheet({ wording: { t } }: ReportOrder, cells: Cells): Sh
     cells.figure(t("reports.toDepth"), "depth", (row) => row.toM),
     cells.figure(t("reports.averageTorque"), "torque", (row) => row.averageNm),
     cells.figure(t("piles.maxTorque"), "torque", (row) => row.maxNm),
-    cells.figure(t("piles.turns"), "turns", (row) => row.turns),
+    cells.figure(t("piles.turns"), "turns", (row) => (row.maxNm === null ? null : row.turns)),
     cells.figure(t("piles.rpm"), "rpm", (row) => row.rpm),
     cells.figure(t("piles.angle"), "angle", (row) => row.angleDeg),
   ];

@@ -24,7 +24,7 @@ export function depthRun({ wording, job }: ReportOrder, frame: Frame, record: Re
     figure(t("piles.depth"), "depth", (row) => row.toM),
     figure(t("piles.average"), "torque", (row) => row.averageNm),
     figure(t("piles.max"), "torque", (row) => row.maxNm),
-    figure(t("piles.turns"), "turns", (row) => row.turns),
+    figure(t("piles.turns"), "turns", (row) => (row.maxNm === null ? null : row.turns)),
     figure(t("piles.rpm"), "rpm", (row) => row.rpm),
     figure(t("piles.angleShort"), "angle", (row) => row.angleDeg),
   ];

@@ -66,7 +66,7 @@ export function pileFields(
   const { t, formats } = wording;
   const { finalLength, checks } = assessment;
   const stamp = (ms: number | null): string | null =>
-    ms === null ? null : stampPhrase(formats, { ms, zone: pile.timeZone }, "second");
+    ms === null ? null : stampPhrase(formats, { ms, zone: pile.timeZone }, "second", "\n");
   const length = (si: number | null): string | null =>
     si === null ? null : formats.withUnit("depth", si);
   const fromLog = (quantity: Quantity, si: number | null): string | null =>

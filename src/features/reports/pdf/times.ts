@@ -7,6 +7,7 @@ export function stampPhrase(
   formats: Formats,
   { ms, zone }: Moment,
   precision: "minute" | "second",
+  separator = ", ",
 ): string {
-  return `${formats.date(ms, zone)}, ${formats.time(ms, zone, precision)} (${formats.offset(ms, zone)})`;
+  return `${formats.date(ms, zone)}${separator}${formats.time(ms, zone, precision)} (${formats.offset(ms, zone)})`;
 }
