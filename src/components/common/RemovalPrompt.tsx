@@ -17,7 +17,7 @@ type Props = {
   onClose(): void;
 };
 
-/** Asks before data is destroyed. Cancel comes first, so that it is the one that has focus. */
+/** Asks before data is destroyed. */
 export function RemovalPrompt({
   title,
   message,

@@ -15,33 +15,38 @@ type Props = {
   children: ReactNode;
 };
 
+/** With a keyboard, focus goes to the question itself, so that a stray Enter answers nothing. */
+const takeFocus = (event: Event): void => (event.target as HTMLElement).focus();
+
 /** A question in front of the screen. It is open for as long as it is mounted. */
 export function Prompt({ title, message, onDismiss, children }: Props): ReactElement {
   const stage = useStage();
   return (
     <AlertDialog.Root open onOpenChange={() => onDismiss?.()} style={{ position: "absolute" }}>
       <AlertDialog.Portal container={stage.element}>
-        <View className="absolute inset-0 items-center justify-center bg-scrim">
-          <Appear>
-            <AlertDialog.Content>
-              <ScrollView
-                className="grow-0 rounded-xl border border-edge bg-panel"
-                contentContainerClassName="gap-3 p-5"
-                style={{ width: Math.min(420, stage.width - 32), maxHeight: stage.height - 48 }}
-              >
-                <AlertDialog.Title asChild>
-                  <Text variant="heading" role="heading" numberOfLines={4}>
-                    {title}
-                  </Text>
-                </AlertDialog.Title>
-                <AlertDialog.Description asChild>
-                  <Text className="pb-2 text-inkSoft">{message}</Text>
-                </AlertDialog.Description>
-                {children}
-              </ScrollView>
-            </AlertDialog.Content>
-          </Appear>
-        </View>
+        <AlertDialog.Overlay asChild>
+          <View className="absolute inset-0 items-center justify-center bg-scrim">
+            <Appear>
+              <AlertDialog.Content onOpenAutoFocus={takeFocus}>
+                <ScrollView
+                  className="grow-0 rounded-xl border border-edge bg-panel"
+                  contentContainerClassName="gap-3 p-5"
+                  style={{ width: Math.min(420, stage.width - 32), maxHeight: stage.height - 48 }}
+                >
+                  <AlertDialog.Title asChild>
+                    <Text variant="heading" role="heading" numberOfLines={4}>
+                      {title}
+                    </Text>
+                  </AlertDialog.Title>
+                  <AlertDialog.Description asChild>
+                    <Text className="pb-2 text-inkSoft">{message}</Text>
+                  </AlertDialog.Description>
+                  {children}
+                </ScrollView>
+              </AlertDialog.Content>
+            </Appear>
+          </View>
+        </AlertDialog.Overlay>
       </AlertDialog.Portal>
     </AlertDialog.Root>
   );
