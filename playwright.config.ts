@@ -17,6 +17,7 @@ export default defineConfig({
   expect: { timeout: 10_000 },
   use: {
     baseURL,
+    actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     locale: "en-US",
     timezoneId: "America/Toronto",

@@ -1,10 +1,8 @@
 import type { Page } from "@playwright/test";
-import fs from "node:fs";
 
 import { figure, openApp, shown, stored, storedReadings, tap } from "./support/app";
+import { FIXTURE, pickBackup } from "./support/backup";
 import { expect, test } from "./support/fixtures";
-
-const FIXTURE = fs.readFileSync("tests/fixtures/v1/backup.pilewright");
 
 async function backUp(page: Page) {
   await page.getByRole("button", { name: "Create backup" }).click();
@@ -12,14 +10,6 @@ async function backUp(page: Page) {
   const [{ via, fileName, base64 }] = await page.evaluate(() => rig.outputs.list());
   expect(`${via} ${fileName}`).toMatch(/^share Pilewright_\d{8}_\d{4}\.pilewright$/);
   return Buffer.from(base64, "base64");
-}
-
-async function pickBackup(page: Page, buffer: Buffer) {
-  const chooser = page.waitForEvent("filechooser");
-  await tap(page, "Restore backup");
-  await (
-    await chooser
-  ).setFiles({ name: "crew.pilewright", mimeType: "application/octet-stream", buffer });
 }
 
 async function everyRow(page: Page) {

@@ -79,7 +79,7 @@ test("the synthetic pile comes out right in feet and ft·lbf", async ({ page }) 
   await expect(figure(page, "pile-flags")).toBeHidden();
   await page.getByRole("tab", { name: "By depth" }).click();
   await expect(
-    page.getByRole("group", { name: "ft 2, Average 750, Max 750, Turns 4, RPM 12" }),
+    page.getByRole("group", { name: "ft 2, Average 750, Max 750, Turns 4.0, RPM 12.0" }),
   ).toBeVisible();
 });
 

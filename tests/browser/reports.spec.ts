@@ -43,7 +43,7 @@ async function changeSetting(page: Page, name: string, label: string, back = "Ba
   await figure(page, "job-row").click();
 }
 
-test("the PDF has the job, both piles with their totals and charts, and says where no location was recorded", async ({
+test("acceptance 8 and 9: the PDF has the job, both piles with their totals and charts, and says where no location was recorded", async ({
   page,
 }) => {
   await recordTwoPiles(page);
@@ -62,7 +62,7 @@ test("the PDF has the job, both piles with their totals and charts, and says whe
   await expect(shown(page, /^Ready · 3 pages · \d+ kB$/)).toBeVisible();
 });
 
-test("the CSV has a row for each stored reading, with torque in the chosen unit", async ({
+test("acceptance 10: the CSV has a row for each stored reading, with torque in the chosen unit", async ({
   page,
 }) => {
   await recordTwoPiles(page);
@@ -79,7 +79,7 @@ test("the CSV has a row for each stored reading, with torque in the chosen unit"
   expect(readCsv((await outputOf(page)).bytes).at(-1)).toMatchObject({ "Torque (N·m)": "6000.0" });
 });
 
-test("E-mail is disabled with a hint while offline, then opens the composer with the file", async ({
+test("acceptance 11: E-mail is disabled with a hint while offline, then opens the composer with the file", async ({
   page,
 }) => {
   await openApp(page);
@@ -102,7 +102,7 @@ test("E-mail is disabled with a hint while offline, then opens the composer with
   expect(await readPdf(mail.bytes)).toHaveLength(3);
 });
 
-test("after a switch to German, the report screen and both formats are in German", async ({
+test("acceptance 12: after a switch to German, the report screen and both formats are in German", async ({
   page,
 }) => {
   await recordTwoPiles(page);

@@ -63,6 +63,10 @@ function rowOf({ fromM, toM, readings }: Stretch): DepthRow {
   };
 }
 
+/** Null, not 0, for a row in which no reading arrived. */
+export const measuredTurns = (row: DepthRow): number | null =>
+  row.maxNm === null ? null : row.turns;
+
 /** Derives the torque-by-depth log from the timed marks. Depth never comes from rotations. */
 export function deriveDepthLog(
   { pile, marks }: PileRecord,

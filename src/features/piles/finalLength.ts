@@ -1,11 +1,16 @@
 import { sum } from "d3-array";
 
+import type { Criteria } from "@/features/jobs/types";
 import { DEPTH_TOLERANCE_M } from "@/lib/units";
 
 import type { DepthRow } from "./types";
 
 /** Both are null unless measured rows, none longer than the final length, cover all of it. */
 export type FinalLength = { averageNm: number | null; advancePerTurnM: number | null };
+
+/** Without a depth log these figures go unmentioned, unless the pile is judged by them. */
+export const showsFinalLength = (job: Criteria, rows: readonly DepthRow[]): boolean =>
+  rows.length > 0 || job.judgedTorque === "finalLength";
 
 const lengthM = (row: DepthRow): number => row.toM - row.fromM;
 

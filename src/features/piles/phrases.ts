@@ -2,10 +2,12 @@ import type { Tone } from "@/components/common/tones";
 import { NOTE_KINDS } from "@/db/schema";
 import type { Criteria } from "@/features/jobs/types";
 import type { Wording } from "@/i18n/wording";
+import { stopwatch } from "@/lib/formats";
 import type { Quantity } from "@/lib/units";
 
 import type { Assessment, Check } from "./assessment";
-import type { Flag, Pile, PileEvent } from "./types";
+import { totalRotations } from "./rotations";
+import type { Flag, Pile, PileEvent, PileSummary, RotationWindow } from "./types";
 
 // The screens and the reports share these, so that they say the same of a pile.
 
@@ -36,14 +38,18 @@ export function finalLengthPhrase({ t, formats }: Wording, job: Criteria): strin
   return t("piles.lastLength", { length: formats.withUnit("depth", job.finalLengthM) });
 }
 
-export type CheckPhrases = { figure: string; required: string; recorded: string };
+export function judgedPhrase(wording: Wording, job: Criteria): string {
+  return job.judgedTorque === "final"
+    ? wording.t("piles.finalTorque")
+    : finalLengthPhrase(wording, job);
+}
+
+type CheckPhrases = { figure: string; required: string; recorded: string };
 
 export function checkPhrases(wording: Wording, job: Criteria, check: Check): CheckPhrases {
   const { t, formats } = wording;
-  const judged =
-    job.judgedTorque === "final" ? t("piles.finalTorque") : finalLengthPhrase(wording, job);
   const figures: Record<Check["criterion"], [string, Quantity]> = {
-    target: [judged, "torque"],
+    target: [judgedPhrase(wording, job), "torque"],
     minDepth: [t("piles.depth"), "depth"],
     rating: [t("piles.maxTorque"), "torque"],
     angle: [t("piles.finalAngle"), "angle"],
@@ -58,11 +64,63 @@ export function checkPhrases(wording: Wording, job: Criteria, check: Check): Che
   return { figure, required, recorded: determined(wording, quantity, check.recorded) };
 }
 
-/** One reason for "Needs review". */
-export function doubtPhrase(wording: Wording, job: Criteria, doubt: Check | Flag): string {
-  if ("code" in doubt) return flagPhrase(wording, doubt);
-  if (doubt.met === false) return wording.t(`result.${doubt.criterion}`);
-  return wording.t("result.missing", { figure: checkPhrases(wording, job, doubt).figure });
+export function checkOutcome(
+  { t }: Wording,
+  { shortfalls }: Assessment,
+  check: Check,
+): { tone: Tone; text: string } {
+  if (check.met) return { tone: "good", text: t("result.met") };
+  return {
+    tone: shortfalls.includes(check) ? "fault" : "caution",
+    text: t(check.met === null ? "result.open" : "result.notMet"),
+  };
+}
+
+/** The checks that call for review, then every flag, also those that leave the result alone. */
+export function doubtPhrases(
+  wording: Wording,
+  job: Criteria,
+  { summary, assessment }: { summary: PileSummary; assessment: Assessment },
+): string[] {
+  const openChecks = assessment.doubts.filter((doubt) => "criterion" in doubt);
+  return [
+    ...openChecks.map((check) =>
+      check.met === null
+        ? wording.t("result.missing", { figure: checkPhrases(wording, job, check).figure })
+        : wording.t(`result.${check.criterion}`),
+    ),
+    ...summary.flags.map((flag) => flagPhrase(wording, flag)),
+  ];
+}
+
+export function rangePhrase({ t }: Wording, from: string, to: string): string {
+  return from === to ? from : t("piles.range", { from, to });
+}
+
+export function angleRangePhrase(wording: Wording, summary: PileSummary): string {
+  const angle = (deg: number | null): string => wording.formats.withUnit("angle", deg);
+  return rangePhrase(wording, angle(summary.minAngleDeg), angle(summary.maxAngleDeg));
+}
+
+export function readingsPhrase({ t, formats }: Wording, pile: Pile, summary: PileSummary): string {
+  return t("piles.readingTally", {
+    kept: formats.number(summary.readingCount),
+    dropped: formats.number(pile.droppedCount),
+  });
+}
+
+export function windowPhrases(
+  { t, formats }: Wording,
+  pile: Pile,
+  window: RotationWindow,
+): { times: string; counts: string; turns: string } {
+  const count = (turns: number | null): string => formats.figure("count", turns);
+  const elapsed = (ms: number): string => stopwatch(ms - pile.startedAt);
+  return {
+    times: `${elapsed(window.startedAt)}–${elapsed(window.stoppedAt ?? window.startedAt)}`,
+    counts: `${count(window.startCount)} → ${count(window.stopCount)}`,
+    turns: t("piles.rotationsShort", { turns: count(totalRotations([window])) }),
+  };
 }
 
 export function locationPhrase(

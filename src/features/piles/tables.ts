@@ -1,8 +1,13 @@
 import type { Column } from "@/components/common/TableLine";
 import type { Wording } from "@/i18n/wording";
-import { stopwatch } from "@/lib/formats";
+import { NO_FIGURE, stopwatch, type Formats } from "@/lib/formats";
 
+import { measuredTurns } from "./depthLog";
 import type { DepthRow, Pile, Reading } from "./types";
+
+/** Always with its decimal, so that a column's figures line up. */
+const tenths = (formats: Formats, value: number | null): string =>
+  value === null ? NO_FIGURE : formats.number(value, 1, true);
 
 export function depthColumns({ t, formats }: Wording): Column[] {
   return [
@@ -20,8 +25,8 @@ export function depthCells({ formats }: Wording, row: DepthRow): string[] {
     formats.figure("depth", row.toM),
     formats.figure("torque", row.averageNm),
     formats.figure("torque", row.maxNm),
-    formats.figure("turns", row.maxNm === null ? null : row.turns),
-    formats.figure("rpm", row.rpm),
+    tenths(formats, measuredTurns(row)),
+    tenths(formats, row.rpm),
     formats.figure("angle", row.angleDeg),
   ];
 }
@@ -42,7 +47,7 @@ export function readingCells({ formats }: Wording, pile: Pile, reading: Reading)
     `${stopwatch(elapsedMs)}${formats.decimalMark}${Math.floor(elapsedMs / 100) % 10}`,
     formats.figure("torque", reading.torqueNm),
     formats.figure("angle", reading.angleDeg),
-    formats.number(reading.rpm, 1, true),
-    formats.number(reading.rotationCount, 1, true),
+    tenths(formats, reading.rpm),
+    tenths(formats, reading.rotationCount),
   ];
 }

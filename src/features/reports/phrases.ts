@@ -1,7 +1,7 @@
 import { DateTime } from "luxon";
 
 import type { Job } from "@/features/jobs/types";
-import { doubtPhrase } from "@/features/piles/phrases";
+import { doubtPhrases } from "@/features/piles/phrases";
 import type { Pile } from "@/features/piles/types";
 import type { Wording } from "@/i18n/wording";
 
@@ -27,25 +27,9 @@ export function hasOldCalibration({ calibratedOn }: Job, pile: Pile): boolean {
   return pile.startedAt > lastDay.endOf("day").toMillis();
 }
 
-/** Every doubt about a pile's record, also those that leave its result alone. */
-export function recordDoubts(
-  wording: Wording,
-  job: Job,
-  { summary, assessment }: AssessedPile,
-): string[] {
-  const openChecks = assessment.doubts.filter((doubt) => "criterion" in doubt);
-  return [...openChecks, ...summary.flags].map((doubt) => doubtPhrase(wording, job, doubt));
-}
-
-export function doubtPhrases(wording: Wording, job: Job, assessed: AssessedPile): string[] {
+export function reportedDoubts(wording: Wording, job: Job, assessed: AssessedPile): string[] {
   const calibration = hasOldCalibration(job, assessed.pile)
     ? [wording.t("reports.oldCalibration")]
     : [];
-  return [...recordDoubts(wording, job, assessed), ...calibration];
-}
-
-export function sizePhrase({ t, formats }: Wording, bytes: number): string {
-  return bytes < 1_000_000
-    ? t("reports.kilobytes", { size: formats.number(Math.ceil(bytes / 1000)) })
-    : t("reports.megabytes", { size: formats.number(bytes / 1_000_000, 1) });
+  return [...doubtPhrases(wording, job, assessed), ...calibration];
 }

@@ -13,7 +13,6 @@ export const backup = {
     pt: "Restaurar backup",
     de: "Sicherung einlesen",
   },
-  megabytes: { en: "{{size}} MB", fr: "{{size}} Mo", pt: "{{size}} MB", de: "{{size}} MB" },
   percent: { en: "{{percent}}%", fr: "{{percent}} %", pt: "{{percent}}%", de: "{{percent}} %" },
   creating: {
     en: "Creating the backup",

@@ -9,6 +9,8 @@ export const common = {
   discard: { en: "Discard", fr: "Abandonner", pt: "Descartar", de: "Verwerfen" },
   retry: { en: "Retry", fr: "Réessayer", pt: "Tentar de novo", de: "Wiederholen" },
   notSet: { en: "Not set", fr: "Non défini", pt: "Não definido", de: "Nicht festgelegt" },
+  kilobytes: { en: "{{size}} kB", fr: "{{size}} ko", pt: "{{size}} kB", de: "{{size}} kB" },
+  megabytes: { en: "{{size}} MB", fr: "{{size}} Mo", pt: "{{size}} MB", de: "{{size}} MB" },
   loading: { en: "Loading", fr: "Chargement", pt: "Carregando", de: "Wird geladen" },
   loadFailed: {
     en: "This could not be loaded",

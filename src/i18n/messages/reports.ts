@@ -115,8 +115,6 @@ export const reports = {
     pt: "{{count}} páginas",
     de: "{{count}} Seiten",
   },
-  kilobytes: { en: "{{size}} kB", fr: "{{size}} ko", pt: "{{size}} kB", de: "{{size}} kB" },
-  megabytes: { en: "{{size}} MB", fr: "{{size}} Mo", pt: "{{size}} MB", de: "{{size}} MB" },
   failed: {
     en: "The report was not made",
     fr: "Le rapport n’a pas été créé",

@@ -1,5 +1,10 @@
 import { getDocumentProxy, getResolvedPDFJS } from "unpdf";
 
+// pdf.js needs it to list a page's drawing, and Node 20 lacks it.
+ArrayBuffer.prototype.transferToFixedLength ??= function (this: ArrayBuffer, length) {
+  return this.slice(0, length);
+};
+
 /** Each page's text on one line, its size in points, and the numbers in its longest drawn path. */
 export async function readPdf(bytes: Buffer) {
   const { OPS } = await getResolvedPDFJS();

@@ -4,10 +4,11 @@ import * as messages from "@/i18n/messages";
 import type { Language } from "@/lib/locale";
 
 import { button, field, figure, send, tap, turning } from "./app";
+import { FIXTURE, pickBackup } from "./backup";
 
 type Visit = (name: string) => Promise<void>;
 
-const { common, criteria, jobs, piles, recording, sensor, settings } = messages;
+const { backup, common, criteria, jobs, piles, recording, reports, sensor, settings } = messages;
 
 const FULL_JOB = {
   name: "Alder Street annex",
@@ -70,6 +71,15 @@ export async function tour(page: Page, language: Language, visit: Visit) {
   await see("report-full", figure(page, "format-pdf"));
   await page.evaluate(() => rig.network.setOnline(false));
   await see("report-offline");
+  await page.evaluate(() => [rig.network.setOnline(true), rig.files.failAppend(1)]);
+  await figure(page, "format-csv").click();
+  await page.getByRole("radio", { name: say(reports.choose) }).click();
+  await page.getByRole("checkbox").first().click();
+  await see("report-chosen");
+  await press(reports.generate);
+  await see("report-error", alert);
+  await press(reports.generate);
+  await see("report-ready", page.getByRole("button", { name: ".csv" }));
   await press(common.back);
 
   await figure(page, "pile-row").filter({ hasText: "P-3" }).click();
@@ -159,7 +169,14 @@ export async function tour(page: Page, language: Language, visit: Visit) {
   await page.getByRole("button", { name: say(settings.privacyAndVersion) }).click();
   await see("settings-privacy", page.getByRole("dialog"));
   await press(common.close);
-  await see("settings-data");
+  await page.getByRole("button", { name: say(backup.create) }).click();
+  await see("backup-ready", button(page, say(backup.share)));
+  await pickBackup(page, FIXTURE.subarray(0, -1), say(backup.restore));
+  await see("restore-error", alert);
+  await press(common.close);
+  await pickBackup(page, FIXTURE, say(backup.restore));
+  await see("restore-plan", figure(page, "backup-adds"));
+  await press(common.cancel);
   await page.getByRole("button", { name: say(settings.recipient) }).click();
   await field(page, say(settings.recipient)).fill("office@example");
   await press(common.save);

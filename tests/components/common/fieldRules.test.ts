@@ -1,15 +1,12 @@
 import { optionalText, quantityRule } from "@/components/common/fieldRules";
-import { wordingFor, type Wording } from "@/i18n/wording";
+import type { Wording } from "@/i18n/wording";
 import { LIMITS } from "@/lib/limits";
+
+import { outcome, wordingFor } from "../../support/wording";
 
 const american = wordingFor({ language: "en", torqueUnit: "ftlbf", depthUnit: "ft" }, []);
 const german = wordingFor({ language: "de", torqueUnit: "Nm", depthUnit: "m" }, []);
 
-/** The value in SI, or the message under the field. */
-function outcome(rule: ReturnType<typeof quantityRule>, typed: string) {
-  const { data, error } = rule.safeParse(typed);
-  return error ? error.issues[0].message : data;
-}
 const depth = (wording: Wording, typed: string, stored: number | null = null) =>
   outcome(quantityRule(wording, "depth", LIMITS.depthM, stored), typed);
 const target = (typed: string) =>

@@ -6,12 +6,12 @@ import { listPiles } from "@/features/piles/repositories/pileRepository";
 import { makeReport } from "@/features/reports/makeReport";
 import { paperFor } from "@/features/reports/pdf/paper";
 import type { ReportContent, ReportOrder } from "@/features/reports/types";
-import { wordingFor } from "@/i18n/wording";
 import type { Language } from "@/lib/locale";
 import type { FileKind } from "@/services/types";
 
 import { createVirtualClock } from "../../../dev/crew/virtualClock";
 import { JOB_ID } from "../../support/app";
+import { wordingFor } from "../../support/wording";
 import { MORNING } from "../../support/handset";
 import type { Site } from "../../support/site";
 

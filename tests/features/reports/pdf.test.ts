@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { breakLines } from "@/features/reports/pdf/layout/lines";
 import { widestPt } from "@/features/reports/pdf/layout/type";

@@ -5,13 +5,13 @@ import { View } from "react-native";
 import { Banner } from "@/components/common/Banner";
 import { Line } from "@/components/common/Line";
 import { Button } from "@/components/ui/button";
+import { sizePhrase } from "@/i18n/sizePhrase";
 import { useWording } from "@/i18n/wording";
 import { useDatabase, useServices } from "@/services/context";
 import type { SavedFile } from "@/services/types";
 
 import { createBackup } from "../createBackup";
 import { useLongWork } from "../hooks/useLongWork";
-import { sizeInWords } from "../phrases";
 import { backupKeys } from "../queryKeys";
 import { usedBytes } from "../repositories/tables";
 import { FaultPrompt } from "./FaultPrompt";
@@ -34,7 +34,7 @@ export function CreateLine(): ReactElement {
     <>
       <Line
         label={t("backup.create")}
-        value={size.isSuccess ? sizeInWords(size.data, wording) : undefined}
+        value={size.isSuccess ? sizePhrase(wording, size.data) : undefined}
         disabled={work.isPending}
         onPress={() => work.mutate()}
       />

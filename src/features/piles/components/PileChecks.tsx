@@ -7,7 +7,7 @@ import { Tag } from "@/components/common/Tag";
 import { Text } from "@/components/ui/text";
 import { useWording } from "@/i18n/wording";
 
-import { checkPhrases, determined } from "../phrases";
+import { checkOutcome, checkPhrases, determined } from "../phrases";
 import type { PileView } from "./pileView";
 
 /** Each criterion with its required and recorded value, and the capacity that the torque gives. */
@@ -19,7 +19,7 @@ export function PileChecks({ job, assessment }: PileView): ReactElement {
       {assessment.checks.length > 0 && <GroupTitle text={t("criteria.title")} />}
       {assessment.checks.map((check) => {
         const { figure, required, recorded } = checkPhrases(wording, job, check);
-        const fails = assessment.shortfalls.includes(check);
+        const outcome = checkOutcome(wording, assessment, check);
         return (
           <View
             key={check.criterion}
@@ -36,13 +36,7 @@ export function PileChecks({ job, assessment }: PileView): ReactElement {
               <Text variant="aside" className="max-w-full">
                 {t("result.required", { value: required })}
               </Text>
-              <Tag
-                tone={check.met ? "good" : fails ? "fault" : "caution"}
-                icon={fails ? "x" : undefined}
-                text={t(
-                  check.met ? "result.met" : check.met === null ? "result.open" : "result.notMet",
-                )}
-              />
+              <Tag {...outcome} icon={outcome.tone === "fault" ? "x" : undefined} />
             </View>
           </View>
         );

@@ -5,7 +5,15 @@ import { Line } from "@/components/common/Line";
 import { useWording } from "@/i18n/wording";
 import { NO_FIGURE } from "@/lib/formats";
 
-import { determined, finalLengthPhrase, locationPhrase, sensorPhrase } from "../phrases";
+import { showsFinalLength } from "../finalLength";
+import {
+  angleRangePhrase,
+  determined,
+  finalLengthPhrase,
+  locationPhrase,
+  readingsPhrase,
+  sensorPhrase,
+} from "../phrases";
 import { tipElevationM } from "../record";
 import type { PileView } from "./pileView";
 
@@ -13,10 +21,6 @@ export function PileFacts({ job, record: { pile, summary }, assessment }: PileVi
   const wording = useWording();
   const { t, formats } = wording;
   const { averageNm, advancePerTurnM } = assessment.finalLength;
-  const usesFinalLength = summary.depthRows.length > 0 || job.judgedTorque === "finalLength";
-  const [from, to] = [summary.minAngleDeg, summary.maxAngleDeg].map((angle) =>
-    formats.withUnit("angle", angle),
-  );
 
   const moment = (ms: number): string =>
     `${formats.date(ms, pile.timeZone)} ${formats.time(ms, pile.timeZone, "second")}`;
@@ -26,7 +30,7 @@ export function PileFacts({ job, record: { pile, summary }, assessment }: PileVi
   return (
     <>
       <GroupTitle text={t("piles.details")} />
-      {usesFinalLength && (
+      {showsFinalLength(job, summary.depthRows) && (
         <>
           <Line
             label={finalLengthPhrase(wording, job)}
@@ -40,10 +44,7 @@ export function PileFacts({ job, record: { pile, summary }, assessment }: PileVi
           />
         </>
       )}
-      <Line
-        label={t("piles.angleRange")}
-        value={from && to && from !== to ? t("piles.range", { from, to }) : from}
-      />
+      <Line label={t("piles.angleRange")} value={angleRangePhrase(wording, summary)} />
       <Line
         label={t("piles.finalAngle")}
         value={formats.withUnit("angle", summary.finalAngleDeg)}
@@ -55,13 +56,7 @@ export function PileFacts({ job, record: { pile, summary }, assessment }: PileVi
       <Line label={t("piles.started")} value={moment(pile.startedAt)} />
       <Line label={t("piles.finished")} value={moment(pile.endedAt ?? pile.startedAt)} />
       <Line label={t("piles.sensor")} value={sensorPhrase(wording, pile) ?? NO_FIGURE} />
-      <Line
-        label={t("piles.readings")}
-        value={t("piles.readingTally", {
-          kept: formats.number(summary.readingCount),
-          dropped: formats.number(pile.droppedCount),
-        })}
-      />
+      <Line label={t("piles.readings")} value={readingsPhrase(wording, pile, summary)} />
     </>
   );
 }

@@ -6,8 +6,7 @@ import { Text } from "@/components/ui/text";
 import { useWording } from "@/i18n/wording";
 import { stopwatch } from "@/lib/formats";
 
-import { eventPhrase, pinnedNotes } from "../phrases";
-import { totalRotations } from "../rotations";
+import { eventPhrase, pinnedNotes, windowPhrases } from "../phrases";
 import type { PileView } from "./pileView";
 
 /** What the crew did: its windows, its timed notes and whatever befell the recording. */
@@ -15,28 +14,23 @@ export function PileHistory({ record: { pile, windows, events } }: PileView): Re
   const wording = useWording();
   const { t, formats } = wording;
   const pins = pinnedNotes(events);
-  const elapsed = (ms: number): string => stopwatch(ms - pile.startedAt);
 
   return (
     <>
       {windows.length > 0 && <GroupTitle text={t("piles.windows")} />}
-      {windows.map((window) => (
-        <Line
-          key={window.id}
-          label={`${formats.figure("count", window.startCount)} → ${formats.figure("count", window.stopCount)}`}
-          hint={`${elapsed(window.startedAt)}–${elapsed(window.stoppedAt ?? window.startedAt)}`}
-          value={t("piles.rotationsShort", {
-            turns: formats.figure("count", totalRotations([window])),
-          })}
-        />
-      ))}
+      {windows.map((window) => {
+        const { counts, times, turns } = windowPhrases(wording, pile, window);
+        return <Line key={window.id} label={counts} hint={times} value={turns} />;
+      })}
       {events.length > 0 && <GroupTitle text={t("piles.log")} />}
       {events.map((event, index) => (
         <Line
           key={index}
           label={[pins.get(event), eventPhrase(wording, event)].filter(Boolean).join(". ")}
           value={
-            event.kind === "depthEdited" ? formats.date(event.t, pile.timeZone) : elapsed(event.t)
+            event.kind === "depthEdited"
+              ? formats.date(event.t, pile.timeZone)
+              : stopwatch(event.t - pile.startedAt)
           }
         />
       ))}

@@ -8,19 +8,11 @@ import { useWording } from "@/i18n/wording";
 
 import type { NewPileForm } from "../hooks/useNewPile";
 import { useIsLive, useLiveTotal, useRecorder, useRecording } from "../hooks/useRecorder";
+import { LiveFigure } from "./LiveFigure";
 
 function LiveTotal(): ReactElement {
-  const { formats } = useWording();
-  return (
-    <Text
-      variant="figure"
-      testID="live-total"
-      allowFontScaling={false}
-      style={{ fontSize: 32, lineHeight: 38 }}
-    >
-      {formats.figure("turns", useLiveTotal())}
-    </Text>
-  );
+  const text = useWording().formats.figure("turns", useLiveTotal());
+  return <LiveFigure testID="live-total" text={text} size={32} room={7} />;
 }
 
 /** The total, and the one button that is START and STOP in turn and never moves. */

@@ -6,6 +6,7 @@ import { Text } from "@/components/ui/text";
 import { useWording } from "@/i18n/wording";
 
 import { useLiveValue } from "../hooks/useRecorder";
+import { LiveFigure } from "./LiveFigure";
 
 const TILES = [
   { label: "piles.angleShort", field: "angle", quantity: "angle", testID: "live-angle", flex: 1 },
@@ -15,18 +16,7 @@ const TILES = [
 
 function LiveValue({ field, quantity, testID, flex }: (typeof TILES)[number]): ReactElement {
   const text = useWording().formats.withUnit(quantity, useLiveValue(field));
-  // A counter that has run for a season is longer than its tile at full size.
-  const fontSize = Math.min(26, Math.floor((flex * 125) / text.length));
-  return (
-    <Text
-      variant="figure"
-      testID={testID}
-      allowFontScaling={false}
-      style={{ fontSize, lineHeight: 32 }}
-    >
-      {text}
-    </Text>
-  );
+  return <LiveFigure testID={testID} text={text} size={26} room={flex * 4.8} />;
 }
 
 export function LiveTiles(): ReactElement {

@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
 import { Prompt } from "@/components/ui/prompt";
+import { sizePhrase } from "@/i18n/sizePhrase";
 import { useWording } from "@/i18n/wording";
 
 import type { Route } from "../hooks/useReportRun";
 import { MAIL_WARNING_BYTES } from "../mail";
-import { sizePhrase } from "../phrases";
 
 type Props = { sizeBytes: number; onChoose(route: Route): void; onDismiss(): void };
 

@@ -3,9 +3,9 @@ import { Pressable, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { sizePhrase } from "@/i18n/sizePhrase";
 import { useWording } from "@/i18n/wording";
 
-import { sizePhrase } from "../phrases";
 import type { Report } from "../types";
 
 type Props = { report: Report; onShare(): void };

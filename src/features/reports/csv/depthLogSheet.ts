@@ -1,3 +1,4 @@
+import { measuredTurns } from "@/features/piles/depthLog";
 import type { DepthRow } from "@/features/piles/types";
 
 import type { ReportOrder } from "../types";
@@ -10,7 +11,7 @@ export function depthLogSheet({ wording: { t } }: ReportOrder, cells: Cells): Sh
     cells.figure(t("reports.toDepth"), "depth", (row) => row.toM),
     cells.figure(t("reports.averageTorque"), "torque", (row) => row.averageNm),
     cells.figure(t("piles.maxTorque"), "torque", (row) => row.maxNm),
-    cells.figure(t("piles.turns"), "turns", (row) => (row.maxNm === null ? null : row.turns)),
+    cells.figure(t("piles.turns"), "turns", measuredTurns),
     cells.figure(t("piles.rpm"), "rpm", (row) => row.rpm),
     cells.figure(t("piles.angle"), "angle", (row) => row.angleDeg),
   ];

@@ -1,7 +1,7 @@
 import { finalLengthPhrase, resultPhrase } from "@/features/piles/phrases";
 import { tipElevationM } from "@/features/piles/record";
 
-import { doubtPhrases } from "../phrases";
+import { reportedDoubts } from "../phrases";
 import type { ReportedPile, ReportOrder } from "../types";
 import type { Cells, Column } from "./cells";
 import { outcomeColumns, type Sheet } from "./sheet";
@@ -41,7 +41,7 @@ export function pilesSheet(order: ReportOrder, cells: Cells): Sheet {
     words(t("sensor.serial"), ({ pile }) => pile.deviceSerial),
     number(t("piles.readings"), 0, ({ summary }) => summary.readingCount),
     number(t("sensor.dropped"), 0, ({ pile }) => pile.droppedCount),
-    words(t("reports.flags"), (row) => doubtPhrases(wording, job, row).join(" · ")),
+    words(t("reports.flags"), (row) => reportedDoubts(wording, job, row).join(" · ")),
     words(t("jobs.notes"), ({ pile }) => pile.notes),
   ];
   return { columns, write: (pile, emit) => emit([cells.join(columns, pile)]) };

@@ -1,5 +1,6 @@
 import { sum } from "d3-array";
 
+import { measuredTurns } from "@/features/piles/depthLog";
 import { pileDepthChart } from "@/features/piles/pileCharts";
 import type { DepthRow } from "@/features/piles/types";
 
@@ -24,7 +25,7 @@ export function depthRun({ wording, job }: ReportOrder, frame: Frame, record: Re
     figure(t("piles.depth"), "depth", (row) => row.toM),
     figure(t("piles.average"), "torque", (row) => row.averageNm),
     figure(t("piles.max"), "torque", (row) => row.maxNm),
-    figure(t("piles.turns"), "turns", (row) => (row.maxNm === null ? null : row.turns)),
+    figure(t("piles.turns"), "turns", measuredTurns),
     figure(t("piles.rpm"), "rpm", (row) => row.rpm),
     figure(t("piles.angleShort"), "angle", (row) => row.angleDeg),
   ];

@@ -1,6 +1,6 @@
 import { greatest, least } from "d3-array";
 
-import { finalLengthPhrase, sensorPhrase } from "@/features/piles/phrases";
+import { judgedPhrase, rangePhrase, sensorPhrase } from "@/features/piles/phrases";
 import type { Quantity } from "@/lib/units";
 
 import { hasOldCalibration, tallyPhrase } from "../phrases";
@@ -25,7 +25,7 @@ function installedPhrase({ wording }: ReportOrder, piles: readonly AssessedPile[
   if (!first || !last) return null;
   const from = wording.formats.date(first.ms, first.zone);
   const to = wording.formats.date(last.ms, last.zone);
-  return from === to ? from : wording.t("piles.range", { from, to });
+  return rangePhrase(wording, from, to);
 }
 
 function calibrationPhrase(
@@ -66,8 +66,7 @@ function criteriaFields({ job, wording }: ReportOrder): Field[] {
   const set = (quantity: Quantity, si: number | null): string | null =>
     si === null ? null : formats.withUnit(quantity, si);
   const angle = set("angle", job.plannedAngleDeg);
-  const judged =
-    job.judgedTorque === "final" ? t("piles.finalTorque") : finalLengthPhrase(wording, job);
+  const judged = judgedPhrase(wording, job);
   return [
     [t("criteria.target"), set("torque", job.targetTorqueNm)],
     [t("criteria.judged"), (job.targetTorqueNm ?? job.ktPerM) === null ? null : judged],

@@ -1,9 +1,12 @@
-import type { Check } from "@/features/piles/assessment";
+import { showsFinalLength } from "@/features/piles/finalLength";
 import {
+  angleRangePhrase,
+  checkOutcome,
   checkPhrases,
   determined,
   finalLengthPhrase,
   locationPhrase,
+  readingsPhrase,
   sensorPhrase,
 } from "@/features/piles/phrases";
 import { tipElevationM } from "@/features/piles/record";
@@ -40,22 +43,18 @@ export function tiles(
   ]);
 }
 
-function checkCell({ wording, job }: ReportOrder, check: Check, fails: boolean): Cell {
-  const { figure, required, recorded } = checkPhrases(wording, job, check);
-  const tone = check.met ? "good" : fails ? "fault" : "caution";
-  const state = check.met ? "result.met" : check.met === null ? "result.open" : "result.notMet";
-  return labelled(
-    figure,
-    text("body", recorded),
-    text("small", required, "soft"),
-    marked(tone, text("term", wording.t(state), tone)),
-  );
-}
-
 /** Each criterion with its recorded and required value. A job without criteria has no panel. */
-export function checkPanels(order: ReportOrder, { assessment }: AssessedPile): Cell[] {
-  const { checks, shortfalls } = assessment;
-  const cells = checks.map((check) => checkCell(order, check, shortfalls.includes(check)));
+export function checkPanels({ wording, job }: ReportOrder, { assessment }: AssessedPile): Cell[] {
+  const cells = assessment.checks.map((check) => {
+    const { figure, required, recorded } = checkPhrases(wording, job, check);
+    const outcome = checkOutcome(wording, assessment, check);
+    return labelled(
+      figure,
+      text("body", recorded),
+      text("small", required, "soft"),
+      marked(outcome.tone, text("term", outcome.text, outcome.tone)),
+    );
+  });
   return gridRows(cells, Math.max(4, cells.length), 0).map((row) => panel(row, "shaded"));
 }
 
@@ -70,25 +69,17 @@ export function pileFields(
   const length = (si: number | null): string | null =>
     si === null ? null : formats.withUnit("depth", si);
   const fromLog = (quantity: Quantity, si: number | null): string | null =>
-    summary.depthRows.length > 0 || job.judgedTorque === "finalLength"
-      ? determined(wording, quantity, si)
-      : null;
+    showsFinalLength(job, summary.depthRows) ? determined(wording, quantity, si) : null;
   const capacity = (newtons: number | null): string | null =>
     job.ktPerM === null ? null : determined(wording, "capacity", newtons);
-  const from = formats.withUnit("angle", summary.minAngleDeg);
-  const to = formats.withUnit("angle", summary.maxAngleDeg);
-  const readings = t("piles.readingTally", {
-    kept: formats.number(summary.readingCount),
-    dropped: formats.number(pile.droppedCount),
-  });
 
   const fields: Field[] = [
     [t("piles.started"), stamp(pile.startedAt)],
     [t("piles.finished"), stamp(pile.endedAt)],
     [t("piles.location"), locationPhrase(wording, pile)],
-    [t("piles.readings"), readings],
+    [t("piles.readings"), readingsPhrase(wording, pile, summary)],
     [t("piles.sensor"), sensorPhrase(wording, pile)],
-    [t("piles.angleRange"), from === to ? from : t("piles.range", { from, to })],
+    [t("piles.angleRange"), angleRangePhrase(wording, summary)],
     [t("piles.finalAngle"), formats.withUnit("angle", summary.finalAngleDeg)],
     [t("piles.plannedDepth"), length(pile.plannedDepthM)],
     [finalLengthPhrase(wording, job), fromLog("torque", finalLength.averageNm)],

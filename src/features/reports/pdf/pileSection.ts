@@ -1,16 +1,22 @@
 import { sum } from "d3-array";
 
-import { eventPhrase, pinnedNotes, resultPhrase, VERDICT_TONES } from "@/features/piles/phrases";
+import {
+  eventPhrase,
+  pinnedNotes,
+  resultPhrase,
+  VERDICT_TONES,
+  windowPhrases,
+} from "@/features/piles/phrases";
 import { pileTimeChart } from "@/features/piles/pileCharts";
-import { totalRotations } from "@/features/piles/rotations";
 import { stopwatch } from "@/lib/formats";
 
-import { doubtPhrases } from "../phrases";
+import { reportedDoubts } from "../phrases";
 import type { ReportedPile, ReportOrder } from "../types";
 import { depthRun } from "./depthSection";
 import { across, gridRows, panel, stack, text, type Cell } from "./layout/boxes";
 import { fieldRuns, labelled, stencil, wideField } from "./layout/fields";
 import { caption, cellRun, RUN_GAP_PT, runPt, type Frame, type Run } from "./layout/flow";
+import { shortened } from "./layout/lines";
 import { marked } from "./marks";
 import { checkPanels, pileFields, tiles } from "./pileFigures";
 import { chart } from "./svg";
@@ -27,28 +33,20 @@ function titleCell({ wording }: ReportOrder, { pile, assessment }: ReportedPile)
 }
 
 function doubtCells({ wording, job }: ReportOrder, reported: ReportedPile): Cell[] {
-  const lines = doubtPhrases(wording, job, reported).map((doubt) =>
+  const lines = reportedDoubts(wording, job, reported).map((doubt) =>
     marked("caution", text("body", doubt)),
   );
   return lines.length > 0 ? [panel(stack(...lines), "caution")] : [];
 }
 
-function windowCells(
-  { wording: { t, formats } }: ReportOrder,
-  { pile, windows }: ReportedPile,
-): Cell[] {
-  const turns = (count: number | null): string => formats.figure("turns", count);
+function windowCells({ wording }: ReportOrder, { pile, windows }: ReportedPile): Cell[] {
   return windows.map((window) => {
-    const times = [window.startedAt, window.stoppedAt ?? window.startedAt].map((ms) =>
-      stopwatch(ms - pile.startedAt),
-    );
-    const counted = t("piles.rotationsShort", { turns: turns(totalRotations([window])) });
-    const counts = `${turns(window.startCount)} → ${turns(window.stopCount)}`;
-    return text("small", `${times.join("–")} · ${counts} (${counted})`);
+    const { times, counts, turns } = windowPhrases(wording, pile, window);
+    return text("small", `${times} · ${counts} (${turns})`);
   });
 }
 
-function logCells({ wording }: ReportOrder, { pile, events }: ReportedPile): Cell[] {
+function logCells({ wording }: ReportOrder, frame: Frame, { pile, events }: ReportedPile): Cell[] {
   const pins = pinnedNotes(events);
   return events.map((event) => {
     // An edit may come days later, beyond the chart's time axis.
@@ -56,7 +54,9 @@ function logCells({ wording }: ReportOrder, { pile, events }: ReportedPile): Cel
       event.kind === "depthEdited"
         ? stampPhrase(wording.formats, { ms: event.t, zone: pile.timeZone }, "minute")
         : stopwatch(event.t - pile.startedAt);
-    const entry = text("small", `${time} · ${eventPhrase(wording, event)}`);
+    // A cell cannot run on to the next page, and a faulty sensor's serial can fill several.
+    const phrase = shortened(eventPhrase(wording, event), "small", 3 * frame.widthPt);
+    const entry = text("small", `${time} · ${phrase}`);
     return across([text("label", pins.get(event) ?? "", "pin"), entry], [1, 12]);
   });
 }
@@ -90,7 +90,11 @@ export function pileRuns(order: ReportOrder, frame: Frame, reported: ReportedPil
     wideField(frame, [t("jobs.notes"), reported.pile.notes]),
   ];
   const below = [
-    cellRun(frame, gridRows(logCells(order, reported), 3, 1.5), caption(stencil(t("piles.log")))),
+    cellRun(
+      frame,
+      gridRows(logCells(order, frame, reported), 3, 1.5),
+      caption(stencil(t("piles.log"))),
+    ),
     depthRun(order, frame, reported),
   ];
   const roomPt = frame.heightPt - sum([...above, ...below], runPt);

@@ -1,6 +1,10 @@
-import { finalLengthPhrase, resultPhrase, VERDICT_TONES } from "@/features/piles/phrases";
+import {
+  doubtPhrases,
+  finalLengthPhrase,
+  resultPhrase,
+  VERDICT_TONES,
+} from "@/features/piles/phrases";
 
-import { recordDoubts } from "../phrases";
 import type { AssessedPile, ReportOrder } from "../types";
 import { figureColumns } from "./columns";
 import { stack, text, type Cell } from "./layout/boxes";
@@ -14,7 +18,7 @@ const PAGE_DIGITS = 5;
 
 function resultCell({ wording, job }: ReportOrder, row: AssessedPile): Cell {
   const tone = VERDICT_TONES[row.assessment.verdict];
-  const doubts = recordDoubts(wording, job, row);
+  const doubts = doubtPhrases(wording, job, row);
   const count = doubts.length;
   const remark =
     count > MAX_NAMED_DOUBTS ? wording.t("result.flagCount", { count }) : doubts.join("\n");
