@@ -68,7 +68,7 @@ export function unitsFor({ torqueUnit, depthUnit }: UnitChoice): Record<Quantity
     angle: { symbol: "°", perSi: 1, decimals: 1, padded: true },
     rpm: { symbol: "", perSi: 1, decimals: 1 },
     turns: { symbol: "", perSi: 1, decimals: 1 },
-    count: { symbol: "", perSi: 1, decimals: 2 },
+    count: { symbol: "", perSi: 1, decimals: 3 },
     factor: { symbol: "", perSi: 1, decimals: 2 },
   };
 }

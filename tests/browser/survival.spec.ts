@@ -32,6 +32,8 @@ test("after a reload in mid-window, Resume keeps the window open and the depth",
     /Pile P-1.*Job: Alder Street\. Last reading: .*\d:\d\d:\d\d/,
   );
   expect(await page.evaluate(() => rig.sensor.isConnected())).toBe(false);
+  // A dialog lets clicks pass through the page, which would hide that the page covers it.
+  await page.evaluate(() => (document.body.style.pointerEvents = ""));
   await tap(page, "Resume");
   await expect(figure(page, "live-depth")).toHaveText("1");
   await send(page, ...turning(15, 20));

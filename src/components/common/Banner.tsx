@@ -31,7 +31,7 @@ export function Banner({
       role={role}
       className={`flex-row flex-wrap items-center gap-2 rounded-md border px-3 py-2 ${style.box}`}
     >
-      <View className="shrink grow-[99] basis-40 flex-row items-center gap-3">
+      <View className="shrink grow-[99] basis-[200px] flex-row items-center gap-3">
         <Icon name={icon ?? style.icon} size={24} ink={style.ink} />
         <View className="flex-1">
           <Text testID={testID} variant="strong" className={style.text}>

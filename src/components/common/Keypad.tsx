@@ -13,7 +13,7 @@ const SQUAT = ["123<", "456.", "7890"];
 export function Keypad({ onEdit }: { onEdit(edit: (text: string) => string): void }): ReactElement {
   const { t, formats } = useWording();
   const { cues } = useServices();
-  const { height } = useStage();
+  const { height, isLow } = useStage();
 
   function press(key: string): void {
     cues.vibrate("tick");
@@ -32,8 +32,9 @@ export function Keypad({ onEdit }: { onEdit(edit: (text: string) => string): voi
             <Button
               key={key}
               look="well"
-              className={`flex-1 px-0 py-0 ${height < 500 ? "min-h-12" : "min-h-16"}`}
-              labelClassName="font-digits-strong text-xl"
+              className={`flex-1 px-0 py-0 ${isLow ? "min-h-12" : "min-h-16"}`}
+              labelClassName="font-digits-strong"
+              labelSize={26}
               label={key}
               {...(key === "." && {
                 label: formats.decimalMark,

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import Svg, { Ellipse, Path } from "react-native-svg";
 
-import { useColors } from "@/components/ui/stage";
+import { useColors, useStage } from "@/components/ui/stage";
 
 const HELICES = [
   { y: 90, radius: 42 },
@@ -9,9 +9,10 @@ const HELICES = [
   { y: 145, radius: 27 },
 ];
 
-/** A helical pile in the ground, for screens that have nothing to list yet. */
-export function PileSketch(): ReactElement {
+/** A helical pile in the ground, for screens that have nothing to list yet and room for it. */
+export function PileSketch(): ReactElement | null {
   const colors = useColors();
+  if (useStage().isLow) return null;
   return (
     <Svg aria-hidden width={200} height={184} viewBox="0 0 200 184">
       <Path d="M4 52H196" stroke={colors.edge} strokeWidth={2} strokeLinecap="round" />

@@ -26,7 +26,9 @@ export function TableLine({ columns, cells, shaded }: Props): ReactElement {
         <Text
           key={title}
           variant="readout"
-          className={`text-right tracking-tighter ${cells ? "text-ink" : "font-digits-strong text-xs"}`}
+          className={`text-right tracking-tighter ${cells ? "text-ink" : "font-digits-strong text-[13px]"}`}
+          // Titles are longer than their figures, and would run together if they grew.
+          allowFontScaling={cells !== undefined}
           style={{ flex }}
         >
           {cells ? cells[index] : title}

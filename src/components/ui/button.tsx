@@ -45,6 +45,8 @@ export type ButtonProps = Omit<PressableProps, "children"> & {
   look?: Exclude<keyof typeof LABEL_INK, "off">;
   busy?: boolean;
   labelClassName?: string;
+  /** A size that is large already, and that the phone's text size leaves alone. */
+  labelSize?: number;
 };
 
 export function Button(props: ButtonProps): ReactElement {
@@ -57,6 +59,7 @@ export function Button(props: ButtonProps): ReactElement {
     disabled,
     className,
     labelClassName,
+    labelSize,
     ...rest
   } = props;
   const colors = useColors();
@@ -85,7 +88,11 @@ export function Button(props: ButtonProps): ReactElement {
         <Text
           variant="strong"
           className={twMerge("shrink text-center", labelClassName)}
-          style={{ color: colors[ink] }}
+          allowFontScaling={!labelSize}
+          style={{
+            color: colors[ink],
+            ...(labelSize && { fontSize: labelSize, lineHeight: labelSize + 6 }),
+          }}
         >
           {label}
         </Text>

@@ -25,7 +25,7 @@ export function Prompt({ title, message, onDismiss, children }: Props): ReactEle
     <AlertDialog.Root open onOpenChange={() => onDismiss?.()} style={{ position: "absolute" }}>
       <AlertDialog.Portal container={stage.element}>
         <AlertDialog.Overlay asChild>
-          <View className="absolute inset-0 items-center justify-center bg-scrim">
+          <View className="absolute inset-0 z-10 items-center justify-center bg-scrim">
             <Appear>
               <AlertDialog.Content onOpenAutoFocus={takeFocus}>
                 <ScrollView

@@ -36,7 +36,7 @@ export function Sheet({
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const beside = keepsView && stage.isWide;
   const width = beside
-    ? Math.min(BESIDE_WIDTH, stage.width / 2 - insets.left)
+    ? Math.min(BESIDE_WIDTH, stage.width / 2 - insets.left - 12)
     : Math.min(MAX_WIDTH, stage.width);
 
   return (

@@ -8,9 +8,11 @@ import { PALETTE, type Colors, type Scheme } from "@/lib/theme";
 /** From these widths up there is room for two panes. */
 const WIDE = 560;
 const WIDE_UPRIGHT = 740;
+/** A phone on its side is lower than this. */
+const LOW = 560;
 
 type Size = { width: number; height: number };
-type StageFacts = Size & { isWide: boolean; element: HTMLElement };
+type StageFacts = Size & { isWide: boolean; isLow: boolean; element: HTMLElement };
 
 const [ColorsProvider, useColors] = requiredContext<Colors>("Colors");
 const [SizeProvider, useStage] = requiredContext<StageFacts>("Stage");
@@ -29,6 +31,7 @@ export function Stage({ scheme, children }: { scheme: Scheme; children: ReactNod
       size && {
         ...size,
         isWide: size.width >= (size.width > size.height ? WIDE : WIDE_UPRIGHT),
+        isLow: size.height < LOW,
         element: view as unknown as HTMLElement,
       },
     [size, view],

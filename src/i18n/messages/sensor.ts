@@ -74,7 +74,7 @@ export const sensor = {
   },
   serial: { en: "Serial", fr: "Numéro de série", pt: "Número de série", de: "Seriennummer" },
   signalAge: { en: "Signal age", fr: "Âge du signal", pt: "Idade do sinal", de: "Signalalter" },
-  seconds: { en: "{{seconds}} s", fr: "{{seconds}} s", pt: "{{seconds}} s", de: "{{seconds}} s" },
+  seconds: { en: "{{seconds}} s", fr: "{{seconds}} s", pt: "{{seconds}} s", de: "{{seconds}} s" },
   dropped: {
     en: "Dropped messages",
     fr: "Messages rejetés",

@@ -123,7 +123,7 @@ export async function tour(page: Page, language: Language, visit: Visit) {
   );
   await press(common.back);
   await page.evaluate(() => {
-    rig.sensor.simulator.nextPile();
+    rig.sensor.simulator.nextPile({ extensionMs: 60_000, ground: "cobble" });
     rig.location.set({ latitude: 47.80722, longitude: -122.37906, accuracy: 4 });
   });
   await see("recording-preview");
@@ -133,7 +133,12 @@ export async function tour(page: Page, language: Language, visit: Visit) {
       while (rig.sensor.simulator.record().pile.depthM < depthM) rig.sensor.fastForward(100);
     }, foot / 3.28084);
     await figure(page, "depth-step").click();
-    if (foot % 7 === 0) await press(recording.extension);
+    if (foot % 7 > 0) continue;
+    await page.evaluate(() => rig.sensor.fastForward(2000));
+    await press(recording.stop);
+    await press(recording.extension);
+    await page.evaluate(() => rig.sensor.fastForward(50_000));
+    await press(recording.start);
   }
   await see("recording");
   await figure(page, "depth-keypad").click();

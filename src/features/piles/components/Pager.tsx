@@ -19,7 +19,7 @@ export function Pager({ page, pageCount, onChange }: Props): ReactElement {
   }
 
   return (
-    <View className="flex-row items-center">
+    <View className="w-full max-w-[420px] flex-row items-center self-center">
       <Button
         iconOnly
         look="bare"

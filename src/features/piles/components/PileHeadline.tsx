@@ -48,7 +48,7 @@ export function PileHeadline({ record: { pile, summary }, assessment }: PileView
             value={formats.figure("turns", summary.totalRotations)}
           />
         </Panel>
-        <Panel className="min-w-32 shrink grow basis-auto">
+        <Panel className="min-w-32 grow basis-auto">
           <Figure
             testID="pile-depth"
             label={t("piles.depth")}

@@ -38,7 +38,7 @@ export function PileRow({ pile, remark, tag, onOpen }: Props): ReactElement {
           </View>
           {tag}
         </View>
-        <View className="flex-row flex-wrap justify-between gap-x-2">
+        <View className="flex-row flex-wrap justify-between gap-x-4">
           <Text variant="readout" className="tracking-tight text-ink">
             {`${t("piles.max")} ${formats.withUnit("torque", pile.maxTorqueNm)}`}
           </Text>

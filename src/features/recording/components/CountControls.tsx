@@ -34,7 +34,7 @@ export function CountControls({ create }: Pick<NewPileForm, "create">): ReactEle
           {t("piles.totalRotations")}
         </Text>
         <LiveTotal />
-        <Text variant="readout" className="text-xs" testID="count-state">
+        <Text variant="readout" className="text-xs tracking-tighter" testID="count-state">
           {t(`recording.${state}`)}
         </Text>
       </View>
@@ -44,7 +44,8 @@ export function CountControls({ create }: Pick<NewPileForm, "create">): ReactEle
         label={t(counting ? "recording.stop" : "recording.start")}
         accessibilityHint={t(`recording.${state}`)}
         className="h-19 w-[52%] px-1"
-        labelClassName="font-words-heavy text-xl"
+        labelClassName="font-words-heavy"
+        labelSize={26}
         disabled={state === "needsSignal"}
         onPress={windows ? toggle : () => create(toggle)}
       />

@@ -28,7 +28,9 @@ export function DepthControls(): ReactElement {
         onPress={() => setTyping(true)}
       >
         <View className="flex-row items-center justify-between">
-          <Text variant="stencil">{t("piles.depth")}</Text>
+          <Text variant="stencil" className="tracking-tighter">
+            {t("piles.depth")}
+          </Text>
           <Icon name="edit-2" size={14} ink="inkSoft" />
         </View>
         <View className="flex-row flex-wrap items-baseline gap-x-1.5">
@@ -61,7 +63,8 @@ export function DepthControls(): ReactElement {
         look="next"
         testID="depth-step"
         className="min-w-[31%] px-1.5"
-        labelClassName="font-words-heavy text-lg"
+        labelClassName="font-words-heavy"
+        labelSize={21}
         label={`+${formats.withUnit("depth", stepM)}`}
         onPress={() => press({ kind: "stepDepth", stepM })}
       />

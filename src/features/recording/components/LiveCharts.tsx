@@ -9,8 +9,6 @@ import { useWording } from "@/i18n/wording";
 
 import { useRecorder, useRecording } from "../hooks/useRecorder";
 
-const LATEST_ROWS = 3;
-
 /** Redrawn on the recorder's beat, never for a single reading. */
 export function LiveTimeChart({
   job,
@@ -43,11 +41,11 @@ export function LiveDepthChart({ job }: { job: Criteria }): ReactElement | null 
   return <DepthChartPanel className="min-h-28 grow" job={job} record={record} rows={rows} />;
 }
 
-export function LatestDepthRows(): ReactElement | null {
+export function LatestDepthRows({ count }: { count: number }): ReactElement | null {
   const wording = useWording();
   const recorder = useRecorder();
   const record = useRecording(({ drive }) => drive?.record);
-  const rows = recorder.depthRows().slice(-LATEST_ROWS).reverse();
+  const rows = recorder.depthRows().slice(-count).reverse();
   const columns = depthColumns(wording);
   if (!record || rows.length === 0) return null;
   return (

@@ -2,6 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
+import { PageDock } from "@/components/common/Page";
 import { RemovalPrompt } from "@/components/common/RemovalPrompt";
 import { WriteFault } from "@/components/common/WriteFault";
 import { Button } from "@/components/ui/button";
@@ -54,7 +55,7 @@ export function RecordingPage({ job, piles, onOpenDevice, onClosed }: Props): Re
   );
 
   return (
-    <>
+    <PageDock value={null}>
       <RecordingLayout
         titleBar={{ title: code ?? t("piles.new"), subtitle: job.name, actions }}
         job={job}
@@ -72,6 +73,6 @@ export function RecordingPage({ job, piles, onOpenDevice, onClosed }: Props): Re
           onClose={() => setDiscarding(false)}
         />
       )}
-    </>
+    </PageDock>
   );
 }

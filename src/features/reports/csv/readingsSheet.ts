@@ -27,7 +27,7 @@ export function readingsSheet(order: ReportOrder, cells: Cells): Sheet {
     cells.figure(t("reports.peak"), "torque", ({ reading }) => reading.peakTorqueNm),
     cells.figure(t("piles.angle"), "angle", ({ reading }) => reading.angleDeg),
     cells.figure(t("piles.rpm"), "rpm", ({ reading }) => reading.rpm),
-    cells.number(t("piles.count"), 2, ({ reading }) => reading.rotationCount),
+    cells.figure(t("piles.count"), "count", ({ reading }) => reading.rotationCount),
     cells.number(t("reports.window"), 0, ({ reading: { windowIndex } }) =>
       windowIndex === null ? null : windowIndex + 1,
     ),
