@@ -1,3 +1,4 @@
+import { baselines } from "./baselines";
 import { sampleControls } from "./samples/load";
 import { services } from "./services";
 import { backupFileControls } from "./standIns/backupFiles";
@@ -27,7 +28,8 @@ export const rig = {
   cues: cueControls,
   phone: phoneControls,
   samples: sampleControls,
-  /** What the app was handed, for timing a baseline on the same printer and files. */
+  baselines,
+  /** What the app was handed, for a test that has to step in between. */
   services,
 };
 

@@ -54,6 +54,7 @@ export const outputControls = {
     ),
   /** Cheap enough to poll, since it reads no file. */
   count: (): number => outputs.length,
+  latestFile: (): File | undefined => outputs.at(-1)?.file,
 };
 
 export const mailerControls = {
