@@ -1,6 +1,6 @@
 import * as Dialog from "@rn-primitives/dialog";
-import type { ReactElement, ReactNode } from "react";
-import { Pressable, ScrollView, View } from "react-native";
+import { useRef, type ReactElement, type ReactNode } from "react";
+import { Pressable, ScrollView, TextInput, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { twMerge } from "tailwind-merge";
@@ -39,6 +39,16 @@ export function Sheet({
     ? Math.min(BESIDE_WIDTH, stage.width / 2 - insets.left - 12)
     : Math.min(MAX_WIDTH, stage.width);
 
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  // The keyboard shortens the sheet, and iOS would leave a low field out of sight.
+  function centreFocusedField(room: number): void {
+    if (keyboardHeight === 0 || !content.current) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_x, y, _w, height) =>
+      scroller.current?.scrollTo({ y: Math.max(0, y - (room - height) / 2) }),
+    );
+  }
+
   return (
     <Dialog.Root open onOpenChange={onDismiss} style={{ position: "absolute" }}>
       <Dialog.Portal container={stage.element}>
@@ -56,7 +66,8 @@ export function Sheet({
         >
           <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onDismiss} />
           <Appear>
-            <Dialog.Content>
+            {/* Left to claim every touch, it would stop the scroll view inside it on a phone. */}
+            <Dialog.Content onStartShouldSetResponder={undefined}>
               <View
                 className="gap-2 rounded-t-xl border border-b-0 border-edge bg-panel pt-3"
                 style={{
@@ -76,11 +87,13 @@ export function Sheet({
                   </Dialog.Description>
                 </View>
                 <ScrollView
+                  ref={scroller}
                   tabIndex={0}
                   keyboardShouldPersistTaps="handled"
                   contentContainerClassName="px-4"
+                  onLayout={(event) => centreFocusedField(event.nativeEvent.layout.height)}
                 >
-                  {children}
+                  <View ref={content}>{children}</View>
                 </ScrollView>
                 <View className="flex-row gap-3 px-4">{footer}</View>
               </View>
