@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { PageDock } from "@/components/common/Page";
+import { Underlay } from "@/components/ui/overlay";
 import { useColors } from "@/components/ui/stage";
 import { DeviceConnectScreen } from "@/screens/DeviceConnectScreen";
 import { JobDetailScreen } from "@/screens/JobDetailScreen";
@@ -32,7 +33,10 @@ export function ScreenStack(): ReactElement {
       documentTitle={{ enabled: false }}
     >
       <PageDock value={<RecordingDock />}>
-        <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        <Stack.Navigator
+          layout={({ children }) => <Underlay>{children}</Underlay>}
+          screenOptions={{ headerShown: false, animation }}
+        >
           <Stack.Screen name="Jobs" component={JobsScreen} />
           <Stack.Screen name="JobForm" component={JobFormScreen} />
           <Stack.Screen name="JobDetail" component={JobDetailScreen} />

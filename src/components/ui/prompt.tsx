@@ -1,8 +1,9 @@
 import * as AlertDialog from "@rn-primitives/alert-dialog";
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 
 import { Appear } from "./appear";
+import { Overlay } from "./overlay";
 import { useStage } from "./stage";
 import { Text } from "./text";
 
@@ -25,7 +26,7 @@ export function Prompt({ title, message, onDismiss, children }: Props): ReactEle
     <AlertDialog.Root open onOpenChange={() => onDismiss?.()} style={{ position: "absolute" }}>
       <AlertDialog.Portal container={stage.element}>
         <AlertDialog.Overlay asChild>
-          <View className="absolute inset-0 z-10 items-center justify-center bg-scrim">
+          <Overlay className="absolute inset-0 z-10 items-center justify-center bg-scrim">
             <Appear>
               <AlertDialog.Content onOpenAutoFocus={takeFocus}>
                 <ScrollView
@@ -45,7 +46,7 @@ export function Prompt({ title, message, onDismiss, children }: Props): ReactEle
                 </ScrollView>
               </AlertDialog.Content>
             </Appear>
-          </View>
+          </Overlay>
         </AlertDialog.Overlay>
       </AlertDialog.Portal>
     </AlertDialog.Root>

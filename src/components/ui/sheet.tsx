@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { twMerge } from "tailwind-merge";
 
 import { Appear } from "./appear";
+import { Overlay } from "./overlay";
 import { useStage } from "./stage";
 import { Text } from "./text";
 
@@ -52,7 +53,7 @@ export function Sheet({
   return (
     <Dialog.Root open onOpenChange={onDismiss} style={{ position: "absolute" }}>
       <Dialog.Portal container={stage.element}>
-        <View
+        <Overlay
           className={twMerge(
             "absolute inset-0 items-center justify-end",
             !keepsView && "bg-scrim",
@@ -99,7 +100,7 @@ export function Sheet({
               </View>
             </Dialog.Content>
           </Appear>
-        </View>
+        </Overlay>
       </Dialog.Portal>
     </Dialog.Root>
   );
