@@ -1,5 +1,4 @@
-import { useEffect, type ReactElement } from "react";
-import { Keyboard } from "react-native";
+import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
 import { Prompt } from "@/components/ui/prompt";
@@ -13,8 +12,6 @@ export function DropEditsPrompt({
   onDrop(): void;
 }): ReactElement {
   const { t } = useWording();
-  // The keyboard would cover the answers.
-  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Prompt title={t("common.dropEdits")} message={t("common.dropEditsHint")} onDismiss={onKeep}>
       <Button look="next" label={t("common.keepEditing")} onPress={onKeep} />

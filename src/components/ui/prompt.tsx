@@ -1,6 +1,7 @@
 import * as AlertDialog from "@rn-primitives/alert-dialog";
-import type { ReactElement, ReactNode } from "react";
-import { ScrollView } from "react-native";
+import { useEffect, type ReactElement, type ReactNode } from "react";
+import { Keyboard, ScrollView } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Appear } from "./appear";
 import { Overlay } from "./overlay";
@@ -22,6 +23,10 @@ const takeFocus = (event: Event): void => (event.target as HTMLElement).focus();
 /** A question in front of the screen. It is open for as long as it is mounted. */
 export function Prompt({ title, message, onDismiss, children }: Props): ReactElement {
   const stage = useStage();
+  const insets = useSafeAreaInsets();
+  const maxHeight = stage.height - 2 * Math.max(24, insets.top, insets.bottom);
+  // The keyboard would cover the answers.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <AlertDialog.Root open onOpenChange={() => onDismiss?.()} style={{ position: "absolute" }}>
       <AlertDialog.Portal container={stage.element}>
@@ -32,7 +37,7 @@ export function Prompt({ title, message, onDismiss, children }: Props): ReactEle
                 <ScrollView
                   className="grow-0 rounded-xl border border-edge bg-panel"
                   contentContainerClassName="gap-3 p-5"
-                  style={{ width: Math.min(420, stage.width - 32), maxHeight: stage.height - 48 }}
+                  style={{ width: Math.min(420, stage.width - 32), maxHeight }}
                 >
                   <AlertDialog.Title asChild>
                     <Text variant="heading" role="heading" numberOfLines={4}>
