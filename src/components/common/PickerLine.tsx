@@ -18,25 +18,31 @@ type Props<T> = {
   onChange(value: T): void;
 };
 
-export function PickerLine<T extends string | number>({
+const isWheel = Platform.OS === "ios";
+
+function Choices<T extends string | number>({
   label,
   value,
   options,
   onChange,
 }: Props<T>): ReactElement {
-  const { t } = useWording();
   const colors = useColors();
-  const [wheelOpen, setWheelOpen] = useState(false);
-  const isWheel = Platform.OS === "ios";
-  const chosen = options.find((option) => option.value === value)?.label;
+  // A wheel rolls back unless it gets its choice at once, and a setting applies only once saved.
+  const [spunTo, setSpunTo] = useState(value);
 
-  const picker = (
+  function choose(option?: Option<T>): void {
+    if (!option) return;
+    setSpunTo(option.value);
+    onChange(option.value);
+  }
+
+  return (
     <Picker
       accessibilityLabel={label}
       prompt={label}
-      selectedValue={value}
+      selectedValue={isWheel ? spunTo : value}
       // By index, since some platforms hand a number back as text.
-      onValueChange={(_, index) => options[index] && onChange(options[index].value)}
+      onValueChange={(_, index) => choose(options[index])}
       itemStyle={{ color: colors.ink }}
       style={
         isWheel ? undefined : { position: "absolute", width: "100%", height: "100%", opacity: 0.01 }
@@ -47,6 +53,14 @@ export function PickerLine<T extends string | number>({
       ))}
     </Picker>
   );
+}
+
+export function PickerLine<T extends string | number>(props: Props<T>): ReactElement {
+  const { label, value, options } = props;
+  const { t } = useWording();
+  const [wheelOpen, setWheelOpen] = useState(false);
+  const chosen = options.find((option) => option.value === value)?.label;
+  const picker = <Choices {...props} />;
 
   // The iOS picker is a tall wheel, so it gets a sheet. The others open a list of their own.
   if (isWheel) {
