@@ -43,8 +43,9 @@ export function Input({
         disableFullscreenUI
         textAlignVertical={props.multiline ? "top" : "center"}
         className={twMerge(
-          "min-w-0 flex-1 self-stretch py-2 font-words text-base text-ink web:outline-none",
-          props.multiline && "max-h-40 min-h-28 py-3",
+          // A size without a line height, which iOS does not centre in a one-line field.
+          "min-w-0 flex-1 self-stretch py-2 font-words text-[1.0625rem] text-ink web:outline-none",
+          props.multiline && "max-h-40 min-h-28 py-3 text-base",
           className,
         )}
         onFocus={() => setFocused(true)}
