@@ -2,18 +2,42 @@ const UNTRANSPILED = [
   "(jest-)?react-native",
   "@react-native",
   "@?expo",
+  "@react-navigation",
+  "@rn-primitives",
+  "@shopify/flash-list",
+  "sonner-native",
   "nativewind",
   "@formatjs",
   "d3-",
   "internmap",
 ];
 
-/** @type {import("jest").Config} */
-module.exports = {
-  preset: "jest-expo",
-  testMatch: ["<rootDir>/tests/**/*.test.ts"],
+const shared = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
   transform: { "\\.mjs$": "babel-jest" },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join("|")})`],
+};
+
+/** The whole app under React Native's renderer, with one platform's files and branches. */
+const phone = (platform) => ({
+  ...shared,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/tests/phone/*.test.tsx"],
+  moduleNameMapper: { ...shared.moduleNameMapper, "\\.css$": "<rootDir>/tests/phone/styles.ts" },
+  setupFilesAfterEnv: ["<rootDir>/tests/phone/setup.ts"],
+});
+
+/** @type {import("jest").Config} */
+module.exports = {
+  projects: [
+    {
+      ...shared,
+      displayName: "Logic",
+      preset: "jest-expo",
+      testMatch: ["<rootDir>/tests/**/*.test.ts"],
+    },
+    phone("android"),
+    phone("ios"),
+  ],
   testTimeout: 60_000,
 };
