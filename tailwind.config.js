@@ -21,7 +21,6 @@ module.exports = {
       lg: type(21, 26),
       xl: type(26, 32),
       "2xl": type(28, 34),
-      "3xl": type(36, 44),
     },
     // A phone picks a weight by its face's name.
     fontFamily: {

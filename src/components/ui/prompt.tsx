@@ -33,7 +33,10 @@ export function Prompt({ title, message, onDismiss, children }: Props): ReactEle
         <AlertDialog.Overlay asChild>
           <Overlay className="absolute inset-0 z-10 items-center justify-center bg-scrim">
             <Appear>
-              <AlertDialog.Content onOpenAutoFocus={takeFocus}>
+              <AlertDialog.Content
+                onOpenAutoFocus={takeFocus}
+                style={{ outlineStyle: "solid", outlineWidth: 0 }}
+              >
                 <ScrollView
                   className="grow-0 rounded-xl border border-edge bg-panel"
                   contentContainerClassName="gap-3 p-5"

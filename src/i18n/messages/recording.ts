@@ -46,8 +46,8 @@ export const recording = {
   },
   lastMark: {
     en: "Last mark {{depth}}",
-    fr: "Dernier repère {{depth}}",
-    pt: "Última marca {{depth}}",
+    fr: "Repère {{depth}}",
+    pt: "Marca {{depth}}",
     de: "Letzte Marke {{depth}}",
   },
   saveDepth: { en: "Save depth", fr: "Enregistrer", pt: "Salvar", de: "Speichern" },

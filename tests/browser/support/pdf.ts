@@ -1,6 +1,6 @@
 import { getDocumentProxy, getResolvedPDFJS } from "unpdf";
 
-// pdf.js needs it to list a page's drawing, and Node 20 lacks it.
+// eslint-disable-next-line no-extend-native -- pdf.js needs it, and Node 20 lacks it
 ArrayBuffer.prototype.transferToFixedLength ??= function (this: ArrayBuffer, length) {
   return this.slice(0, length);
 };

@@ -154,7 +154,9 @@ export async function tour(page: Page, language: Language, visit: Visit) {
 
   await page.evaluate((timer) => clearInterval(timer), feed);
   await send(page, ...turning(123_456, 123_456.1, { torque: 200_000, angle: -12.5, rpm: 125.5 }));
-  await see("recording-over-rating", figure(page, "alert-overRating"));
+  await expect(figure(page, "alert-overRating")).toBeInViewport({ ratio: 0.9 });
+  await expect(figure(page, "live-torque")).toBeInViewport({ ratio: 0.9 });
+  await see("recording-over-rating");
   await page.evaluate(() => rig.storage.failWrites(true));
   await send(page, ...turning(0, 1));
   await see("recording-unsaved", figure(page, "unsaved-banner"));

@@ -57,7 +57,7 @@ export function DepthKeypadSheet({
           aria-label={t("piles.depth")}
           // Our own keys stand in for the phone's, which are too small for a glove.
           showSoftInputOnFocus={false}
-          className="py-0 font-digits-strong text-[2.25rem]"
+          className="py-0 font-digits-strong text-[36px]"
           maxFontSizeMultiplier={1}
           unit={formats.units.depth.symbol}
           invalid={fault !== null}

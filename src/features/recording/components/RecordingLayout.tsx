@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 
 import { Page } from "@/components/common/Page";
 import { PileSketch } from "@/components/common/PileSketch";
@@ -10,6 +10,7 @@ import type { Criteria } from "@/features/jobs/types";
 
 import type { NewPileForm } from "../hooks/useNewPile";
 import { AlertBanners } from "./AlertBanners";
+import { BannerScroller } from "./BannerScroller";
 import { CountControls } from "./CountControls";
 import { DepthControls } from "./DepthControls";
 import { LinkStrip } from "./LinkStrip";
@@ -78,20 +79,28 @@ export function RecordingLayout({
   );
   const depth = isRecording && <DepthControls />;
   const count = <CountControls create={newPile.create} />;
+  const rest = (
+    <BannerScroller banners={banners}>
+      <LiveTiles />
+      {work}
+    </BannerScroller>
+  );
 
   if (isWide) {
     return (
       <Page {...titleBar} fullWidth>
         <View className="flex-1 flex-row gap-4 px-4 pb-3">
           <View className="flex-1 gap-1">
-            <Scroller>
-              <View className={`grow pt-2 ${isLow ? "gap-2" : "gap-3"}`}>
-                {isLow && banners}
-                {isLow && <LiveTiles />}
-                {work}
-              </View>
-            </Scroller>
-            {isLow && depth}
+            {isLow ? (
+              <>
+                {rest}
+                {depth}
+              </>
+            ) : (
+              <Scroller>
+                <View className="grow gap-3 pt-2">{work}</View>
+              </Scroller>
+            )}
           </View>
           <View className="w-1/2 max-w-[460px]">
             <Scroller>
@@ -115,37 +124,29 @@ export function RecordingLayout({
       </Page>
     );
   }
-  return (
-    <Page
-      {...titleBar}
-      scrolls={!isRecording}
-      footer={
-        <>
-          {depth}
-          {count}
-        </>
-      }
-    >
-      {isRecording ? (
-        // In two parts, so that reaching the notes on a small phone leaves torque and alerts in view.
-        <>
-          <ScrollView className="grow-0" contentContainerClassName="gap-2 px-4 pb-2">
-            {torque}
-            {banners}
-          </ScrollView>
-          <ScrollView className="min-h-16 flex-1" contentContainerClassName="grow gap-2 px-4 pb-2">
-            <LiveTiles />
-            {work}
-          </ScrollView>
-        </>
-      ) : (
-        <View className="gap-2 px-4">
-          {torque}
-          {banners}
-          <LiveTiles />
-          {work}
-        </View>
-      )}
+
+  const footer = (
+    <>
+      {depth}
+      {count}
+    </>
+  );
+  // Before the pile exists the torque scrolls too, to leave the keyboard room for its ID.
+  return isRecording ? (
+    <Page {...titleBar} footer={footer}>
+      <View className="flex-1 px-4">
+        {torque}
+        {rest}
+      </View>
+    </Page>
+  ) : (
+    <Page {...titleBar} scrolls footer={footer}>
+      <View className="gap-2 px-4">
+        {torque}
+        {banners}
+        <LiveTiles />
+        {work}
+      </View>
     </Page>
   );
 }
