@@ -1,6 +1,6 @@
 import { findJob } from "@/features/jobs/repositories/jobRepository";
 import { listPiles } from "@/features/piles/repositories/pileRepository";
-import { forEachReadingPage } from "@/features/piles/repositories/readingRepository";
+import { allReadings } from "@/features/piles/repositories/readingRepository";
 import { composeDocument } from "@/features/reports/pdf/document";
 import { paperFor } from "@/features/reports/pdf/paper";
 import type { ReadingsLayout } from "@/features/reports/pdf/readingBlocks";
@@ -33,7 +33,7 @@ export const baselines = {
     const { db } = await runtimeFor(services);
     let count = 0;
     for (const { pile } of await listPiles(db, jobId)) {
-      await forEachReadingPage(db, pile.id, (page) => void (count += page.length));
+      count += (await allReadings(db, pile.id)).length;
     }
     return count;
   },

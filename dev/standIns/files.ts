@@ -38,7 +38,7 @@ export const files: Files = {
       async append(text) {
         appendsToFailure -= 1;
         if (appendsToFailure === 0) throw new Error("No space left on device");
-        parts.push(new Blob([text]));
+        parts.push(new Blob([new TextEncoder().encode(text)]));
       },
     };
   },

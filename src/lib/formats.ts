@@ -5,6 +5,8 @@ import { roundTo, unitsFor, type Quantity, type Unit, type UnitChoice } from "./
 /** Stands where there is nothing to compute a figure from. */
 export const NO_FIGURE = "—";
 
+const POWERS_OF_TEN = [1, 10, 100, 1e3, 1e4, 1e5, 1e6];
+
 /** Every figure on a screen or in a report goes through these. Values come in SI. */
 export type Formats = {
   locale: string;
@@ -15,7 +17,7 @@ export type Formats = {
   /** In the user's unit, without its symbol. */
   figure(quantity: Quantity, si: number | null): string;
   withUnit(quantity: Quantity, si: number | null): string;
-  /** Fixed decimals, no grouping and no Intl: for files with a row per reading. */
+  /** Up to six fixed decimals, no grouping and no Intl: for files with a row per reading. */
   plain(value: number, decimals: number): string;
   /** As a form field starts out. */
   editable(quantity: Quantity, si: number | null): string;
@@ -73,8 +75,15 @@ export function createFormats(locale: string, choice: UnitChoice): Formats {
       if (si === null || symbol === "") return figure(quantity, si);
       return `${figure(quantity, si)}${quantity === "angle" ? "" : "\u00a0"}${symbol}`;
     },
-    plain: (value, decimals) =>
-      roundTo(value, decimals).toFixed(decimals).replace(".", decimalMark),
+    // In whole numbers, which takes a fraction of the time of `toFixed`.
+    plain(value, decimals) {
+      const scale = POWERS_OF_TEN[decimals]!;
+      const steps = Math.round(Math.abs(value) * scale);
+      const whole = `${value < 0 && steps > 0 ? "-" : ""}${Math.floor(steps / scale)}`;
+      return decimals === 0
+        ? whole
+        : whole + decimalMark + String(steps % scale).padStart(decimals, "0");
+    },
     editable(quantity, si) {
       const { perSi, decimals } = units[quantity];
       return si === null ? "" : String(roundTo(si * perSi, decimals)).replace(".", decimalMark);

@@ -1,3 +1,5 @@
+import * as fc from "fast-check";
+
 import { createFormats, stopwatch } from "@/lib/formats";
 
 const american = createFormats("en-US", { torqueUnit: "ftlbf", depthUnit: "ft" });
@@ -41,4 +43,18 @@ test("French groups with a space that the bundled fonts have", () => {
 
 test("the stopwatch shows hours only when there are some", () => {
   expect([-5, 448_999, 4_048_000].map(stopwatch)).toEqual(["0:00", "7:28", "1:07:28"]);
+});
+
+test("a file's plain number is the screen's number, without its grouping", () => {
+  const { plain, number } = createFormats("de", { torqueUnit: "Nm", depthUnit: "m" });
+  const values = fc.oneof(
+    fc.double({ min: -1e9, max: 1e9, noNaN: true }),
+    fc.integer().map((steps) => steps / 2000),
+  );
+  fc.assert(
+    fc.property(values, fc.nat(6), (value, decimals) => {
+      expect(plain(value, decimals)).toBe(number(value, decimals, true).replaceAll(".", ""));
+    }),
+    { seed: 7, numRuns: 2000 },
+  );
 });

@@ -1,9 +1,9 @@
 import type { SqlAccess } from "@/db/database";
 import { listPiles } from "@/features/piles/repositories/pileRepository";
-import { forEachReadingPage } from "@/features/piles/repositories/readingRepository";
 import { findCompletedPile } from "@/features/piles/repositories/recordRepository";
 import type { ListedPile, Reading } from "@/features/piles/types";
 
+import { pageStarts, readAhead } from "./readAhead";
 import { ReportRefusal } from "./refusal";
 import { reportable } from "./selection";
 import type { AssessedPile, Progress, ReportedPile, ReportOrder } from "./types";
@@ -17,6 +17,7 @@ export type PileSource = {
   piles: AssessedPile[];
   /** With those that were not chosen, or are still recording. */
   jobPileCount: number;
+  /** `take` reads the pages of every pile, or of none. */
   forEachPile(take: (pile: ReportedPile, readPages: ReadPages) => Promise<void>): Promise<void>;
   /** Rejects if the report was cancelled, or a pile was edited, reopened or deleted meanwhile. */
   confirm(): Promise<void>;
@@ -47,15 +48,16 @@ export async function openPileSource(
     piles,
     jobPileCount: atStart.length,
     async forEachPile(take) {
-      for (const [index, { pile, summary, assessment }] of piles.entries()) {
-        const completed = await findCompletedPile(db, pile.id);
+      const nextPage = readAhead(db, piles);
+      for (const [index, assessed] of piles.entries()) {
+        const completed = await findCompletedPile(db, assessed.pile.id);
         if (!completed) throw new ReportRefusal("pilesChanged");
-        await take({ ...completed, assessment }, (takePage) =>
-          forEachReadingPage(db, pile.id, (page) => {
-            advanceTo(index + (page[0]?.seq ?? 0) / Math.max(1, summary.readingCount));
-            return takePage(page);
-          }),
-        );
+        await take({ ...assessed, ...completed }, async (takePage) => {
+          for (const seq of pageStarts(assessed)) {
+            advanceTo(index + seq / assessed.summary.readingCount);
+            await takePage(await nextPage());
+          }
+        });
         advanceTo(index + 1);
       }
     },

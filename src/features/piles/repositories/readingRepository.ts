@@ -5,7 +5,7 @@ import type { Reading } from "../types";
 
 const ROWS_PER_INSERT = 200;
 /** Short enough that a recording's writes get their turn between the pages of a long read. */
-const ROWS_PER_PAGE = 4000;
+export const ROWS_PER_PAGE = 4000;
 
 const COLUMNS = "seq, t, torque_nm, peak_torque_nm, angle_deg, rpm, rotation_count, window_index";
 
@@ -50,22 +50,10 @@ export async function readingsFrom(
   }));
 }
 
-/** Hands a pile's readings over a page at a time, so that memory does not grow with the pile. */
-export async function forEachReadingPage(
-  db: SqlAccess,
-  pileId: string,
-  take: (page: Reading[]) => Promise<void> | void,
-): Promise<void> {
-  for (let fromSeq = 0; ; fromSeq += ROWS_PER_PAGE) {
-    const page = await readingsFrom(db, pileId, fromSeq, ROWS_PER_PAGE);
-    if (page.length > 0) await take(page);
-    if (page.length < ROWS_PER_PAGE) return;
-  }
-}
-
 export async function allReadings(db: SqlAccess, pileId: string): Promise<Reading[]> {
   const pages: Reading[][] = [];
-  await forEachReadingPage(db, pileId, (page) => void pages.push(page));
+  do pages.push(await readingsFrom(db, pileId, pages.length * ROWS_PER_PAGE, ROWS_PER_PAGE));
+  while (pages.at(-1)?.length === ROWS_PER_PAGE);
   return pages.flat();
 }
 

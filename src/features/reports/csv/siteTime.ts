@@ -1,17 +1,17 @@
 import { DateTime } from "luxon";
 
-/** Clocks change on a quarter hour of UTC, so an offset holds for the whole of one. */
-const QUARTER_HOUR_MS = 900_000;
+const MINUTE_MS = 60_000;
 
-/** Writes ISO 8601 with the site's offset, asking luxon only once for each quarter hour. */
+/** Writes ISO 8601 with the site's offset. Clocks change between minutes, so luxon is asked once for each. */
 export function siteTimeWriter(zone: string): (ms: number) => string {
-  let known = { quarter: NaN, offsetMs: 0, suffix: "" };
+  let minute = { startMs: NaN, head: "", offset: "" };
   return (ms) => {
-    const quarter = Math.floor(ms / QUARTER_HOUR_MS);
-    if (quarter !== known.quarter) {
-      const time = DateTime.fromMillis(ms, { zone });
-      known = { quarter, offsetMs: time.offset * 60_000, suffix: time.toFormat("ZZ") };
+    const startMs = Math.floor(ms / MINUTE_MS) * MINUTE_MS;
+    if (startMs !== minute.startMs) {
+      const time = DateTime.fromMillis(startMs, { zone, locale: "en-US" });
+      minute = { startMs, head: time.toFormat("yyyy-MM-dd'T'HH:mm:"), offset: time.toFormat("ZZ") };
     }
-    return new Date(ms + known.offsetMs).toISOString().slice(0, -1) + known.suffix;
+    const digits = String(ms - startMs).padStart(5, "0");
+    return `${minute.head}${digits.slice(0, 2)}.${digits.slice(2)}${minute.offset}`;
   };
 }

@@ -9,6 +9,9 @@ import { makeReport } from "../makeReport";
 import { ReportRefusal } from "../refusal";
 import type { Progress, Report, ReportOrder } from "../types";
 
+/** Drawing the progress after every page would slow the report down. */
+const PROGRESS_MS = 200;
+
 export type Route = "share" | "mail";
 
 type Hitch = "failed" | "pilesChanged" | "largeForMail" | "noMailApp" | "notShared";
@@ -58,7 +61,13 @@ export function useReportRun(order: ReportOrder): ReportRun {
     running.current = new AbortController();
     const { signal } = running.current;
     settle({});
-    const onProgress = (progress: Progress): void => setWorking({ order, progress });
+    let shownAt = -Infinity;
+    function onProgress(progress: Progress): void {
+      const now = services.clock.monotonicMs();
+      if (progress.stage === "piles" && now - shownAt < PROGRESS_MS) return;
+      shownAt = now;
+      setWorking({ order, progress });
+    }
     onProgress({ stage: "piles", fraction: 0 });
 
     const outcome = await makeReport(db, services, order, { signal, onProgress }).then(
