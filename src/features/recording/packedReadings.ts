@@ -2,8 +2,14 @@ import type { Reading } from "@/features/piles/types";
 
 const FIELDS = 7;
 const NO_WINDOW = -1;
+const GROWTH = 1.25;
 
-export type PackedReadings = { put(reading: Reading): void; unpack(fromSeq?: number): Reading[] };
+export type PackedReadings = {
+  put(reading: Reading): void;
+  unpack(fromSeq?: number): Reading[];
+  /** The last reading up to this time, or the first of all. */
+  seqAt(t: number): number;
+};
 
 /**
  * The recording pile's rows in one flat array, so that Finish need not read them back and the
@@ -16,7 +22,7 @@ export function packReadings(): PackedReadings {
   return {
     put({ seq, t, torqueNm, peakTorqueNm, angleDeg, rpm, rotationCount, windowIndex }) {
       if ((seq + 1) * FIELDS > cells.length) {
-        const larger = new Float64Array(cells.length * 2);
+        const larger = new Float64Array(Math.ceil(cells.length * GROWTH));
         larger.set(cells);
         cells = larger;
       }
@@ -25,6 +31,11 @@ export function packReadings(): PackedReadings {
         seq * FIELDS,
       );
       length = Math.max(length, seq + 1);
+    },
+    seqAt(t) {
+      let seq = Math.max(0, length - 1);
+      while (seq > 0 && cells[seq * FIELDS]! > t) seq -= 1;
+      return seq;
     },
     unpack(fromSeq = 0) {
       const readings: Reading[] = [];

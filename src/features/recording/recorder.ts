@@ -2,8 +2,6 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { TraceColumn } from "@/features/charts/trace";
 import { touchJob } from "@/features/jobs/repositories/jobRepository";
-import { deriveDepthLog } from "@/features/piles/depthLog";
-import { weighReadings } from "@/features/piles/load";
 import { deletePile, findRecordingPile } from "@/features/piles/repositories/pileRepository";
 import { allReadings, lastReadingTime } from "@/features/piles/repositories/readingRepository";
 import { findRecord, saveCompletedRecord } from "@/features/piles/repositories/recordRepository";
@@ -35,7 +33,6 @@ export type Recorder = {
   /** Reopens a pile that was finished too soon. */
   continuePile(pileId: string): Promise<void>;
   traceColumns(): readonly TraceColumn[];
-  /** The depth log as of the latest mark, START or STOP. */
   depthRows(): readonly DepthRow[];
 };
 
@@ -51,7 +48,6 @@ export function createRecorder(parts: RecorderParts): Recorder {
     stranded: null,
   }));
   let session: Session | null = null;
-  let depthLog: (Pick<PileRecord, "marks" | "windows"> & { rows: DepthRow[] }) | null = null;
   // A second tap waits for the first, and then finds nothing left to do.
   const inTurn = oneAtATime();
 
@@ -75,7 +71,7 @@ export function createRecorder(parts: RecorderParts): Recorder {
   }
 
   async function release(): Promise<void> {
-    session = depthLog = null;
+    session = null;
     // The lists are fresh before the screens let go of the pile, so no row shows it still recording.
     await parts.onPilesChanged();
     if (!session) store.setState({ drive: null, stranded: null, unsavedCount: null });
@@ -154,16 +150,7 @@ export function createRecorder(parts: RecorderParts): Recorder {
     traceColumns: () => session?.trace.columns ?? [],
     depthRows() {
       const record = store.getState().drive?.record;
-      if (!record || !session || record.marks.length < 2) return [];
-      const { marks, windows } = record;
-      if (depthLog?.marks !== marks || depthLog.windows !== windows) {
-        depthLog = {
-          marks,
-          windows,
-          rows: deriveDepthLog(record, weighReadings(record, session.readings())).rows,
-        };
-      }
-      return depthLog.rows;
+      return record && session ? session.depthRows(record) : [];
     },
   };
 }

@@ -2,12 +2,13 @@ import type { StoreApi } from "zustand/vanilla";
 
 import { emptyTrace, extendTrace, type Trace } from "@/features/charts/trace";
 import { latestTime, withPile } from "@/features/piles/record";
-import type { PileRecord, Reading } from "@/features/piles/types";
+import type { DepthRow, PileRecord, Reading } from "@/features/piles/types";
 import type { Signal } from "@/features/sensor/types";
 
 import { driveFrom, logEvent, type Drive } from "./drive/drive";
 import { follow } from "./drive/signals";
 import { step, type DriveInput } from "./drive/step";
+import { liveDepthLog } from "./liveDepthLog";
 import { packReadings } from "./packedReadings";
 import { locatePile } from "./pileLocation";
 import type { RecorderParts, RecorderState } from "./types";
@@ -27,6 +28,7 @@ export type Session = {
   queue: WriteQueue;
   trace: Trace;
   readings(): Reading[];
+  depthRows(record: PileRecord): DepthRow[];
   /** Gives whether the input changed anything. */
   apply(input: DriveInput): boolean;
   /** Stops recording once `ending` is stored. If it fails, recording goes on with nothing missed. */
@@ -136,6 +138,7 @@ export function openSession(
     queue,
     trace,
     readings: packed.unpack,
+    depthRows: liveDepthLog(packed),
     apply,
     async end(ending) {
       const waiting: [DriveInput, number][] = (held = []);

@@ -1,16 +1,14 @@
 import type { SqlAccess } from "@/db/database";
 import { listPiles } from "@/features/piles/repositories/pileRepository";
 import { findCompletedPile } from "@/features/piles/repositories/recordRepository";
-import type { ListedPile, Reading } from "@/features/piles/types";
+import type { ListedPile } from "@/features/piles/types";
 
-import { pageStarts, readAhead } from "./readAhead";
+import { readAhead, type ReadPages } from "./readAhead";
 import { ReportRefusal } from "./refusal";
 import { reportable } from "./selection";
 import type { AssessedPile, Progress, ReportedPile, ReportOrder } from "./types";
 
 export type Watch = { signal: AbortSignal; onProgress(progress: Progress): void };
-
-export type ReadPages = (take: (page: Reading[]) => Promise<void> | void) => Promise<void>;
 
 /** The ordered piles. It holds no lock, so a recording writes between any two of its reads. */
 export type PileSource = {
@@ -48,16 +46,19 @@ export async function openPileSource(
     piles,
     jobPileCount: atStart.length,
     async forEachPile(take) {
-      const nextPage = readAhead(db, piles);
-      for (const [index, assessed] of piles.entries()) {
-        const completed = await findCompletedPile(db, assessed.pile.id);
+      const readNextPile = readAhead(
+        db,
+        piles.map(({ pile }) => pile.id),
+      );
+      for (const [index, { pile, summary, assessment }] of piles.entries()) {
+        const completed = await findCompletedPile(db, pile.id);
         if (!completed) throw new ReportRefusal("pilesChanged");
-        await take({ ...assessed, ...completed }, async (takePage) => {
-          for (const seq of pageStarts(assessed)) {
-            advanceTo(index + seq / assessed.summary.readingCount);
-            await takePage(await nextPage());
-          }
-        });
+        await take({ ...completed, assessment }, (takePage) =>
+          readNextPile((page) => {
+            advanceTo(index + (page[0] ? page[0].seq / summary.readingCount : 1));
+            return takePage(page);
+          }),
+        );
         advanceTo(index + 1);
       }
     },

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useLayoutEffect, useRef, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import Svg, { Path, Text } from "react-native-svg";
 
@@ -21,8 +21,15 @@ export function Chart({ summary, className, draw }: Props): ReactElement {
   const [size, setSize] = useState({ width: 0, height: 0 });
   const { shapes } = draw({ ...size, fontSize: FONT_SIZE });
 
+  // `onLayout` comes a frame late, which would show the chart's panel empty at first.
+  const frame = useRef<View>(null);
+  useLayoutEffect(() => {
+    frame.current?.measure((_x, _y, width = 0, height = 0) => setSize({ width, height }));
+  }, []);
+
   return (
     <View
+      ref={frame}
       accessible
       role="img"
       aria-label={summary}

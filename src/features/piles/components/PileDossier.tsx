@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
+import { useDeferredValue, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { Awaiting } from "@/components/common/Awaiting";
@@ -31,6 +31,9 @@ export function PileDossier({ view, actions, tabs, tab, setTab, readings }: Prop
     tab
   ];
 
+  // What lies below the chart waits for the first paint.
+  const hasOpened = useDeferredValue(true, false);
+
   const header = (
     <>
       <View className="gap-3 px-4">
@@ -55,7 +58,7 @@ export function PileDossier({ view, actions, tabs, tab, setTab, readings }: Prop
           />
         )}
       </View>
-      {tab === "summary" && (
+      {tab === "summary" && hasOpened && (
         <>
           <PileChecks {...view} />
           <PileFacts {...view} />

@@ -1,4 +1,4 @@
-import type { ReadPages } from "../source";
+import type { ReadPages } from "../readAhead";
 import type { ReportedPile, ReportOrder } from "../types";
 import type { Cells, Column } from "./cells";
 

@@ -3,7 +3,7 @@ import type { Wording } from "@/i18n/wording";
 import { stopwatch } from "@/lib/formats";
 import { GAP_MS } from "@/lib/limits";
 
-import type { ReadPages } from "../source";
+import type { ReadPages } from "../readAhead";
 import { stampPhrase } from "./times";
 
 /** A row is a reading's cells, or the words for a gap. */
