@@ -33,11 +33,20 @@ module.exports = {
     {
       ...shared,
       displayName: "Logic",
+      // For speed: no React Native set-up, and no trip out of the sandbox for each built-in.
+      transform: { "\\.m?[jt]sx?$": ["babel-jest", { caller: { platform: "web", isServer: true } }] },
+      sandboxInjectedGlobals: ["Array", "JSON", "Math", "Object", "Promise", "String", "Symbol"],
+      testMatch: ["<rootDir>/tests/!(services)/**/*.test.ts"],
+    },
+    {
+      ...shared,
+      displayName: "Adapters",
       preset: "jest-expo",
-      testMatch: ["<rootDir>/tests/**/*.test.ts"],
+      testMatch: ["<rootDir>/tests/services/**/*.test.ts"],
     },
     phone("android"),
     phone("ios"),
   ],
+  maxWorkers: 2,
   testTimeout: 60_000,
 };

@@ -1,5 +1,7 @@
 import "react-native-gesture-handler/jestSetup";
 
+import { View } from "react-native";
+
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
@@ -15,6 +17,9 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
+
+// React Native's own mock of a view lacks this method of the real one.
+View.prototype.getBoundingClientRect = () => ({ width: 340, height: 200 });
 
 // Hermes lacks these. ESLint keeps them out of src/, but cannot see into the libraries.
 for (const [owner, ...names] of [

@@ -1,7 +1,7 @@
 import { checkMessage, type DeviceMessage } from "./message";
 import { isBlank, scanObject, type ObjectScanner } from "./objectScanner";
 
-export const MAX_FRAME_BYTES = 4096;
+const MAX_FRAME_BYTES = 4096;
 
 const OPEN_BRACE = 0x7b;
 const LINE_FEED = 0x0a;

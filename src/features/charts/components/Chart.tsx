@@ -24,7 +24,8 @@ export function Chart({ summary, className, draw }: Props): ReactElement {
   // `onLayout` comes a frame late, which would show the chart's panel empty at first.
   const frame = useRef<View>(null);
   useLayoutEffect(() => {
-    frame.current?.measure((_x, _y, width = 0, height = 0) => setSize({ width, height }));
+    const box = frame.current?.getBoundingClientRect();
+    if (box) setSize({ width: box.width, height: box.height });
   }, []);
 
   return (

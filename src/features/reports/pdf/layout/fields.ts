@@ -5,7 +5,7 @@ import { breakLines } from "./lines";
 /** A field without a value is left out. */
 export type Field = [label: string, value: string | null];
 
-export const FIELD_GAP_PT = 4.5;
+const FIELD_GAP_PT = 4.5;
 const MAX_LINES_IN_COLUMN = 4;
 /** In brackets, or after a figure. */
 const UNITS = /(\(.*?\)|\d\u00a0\S+|^Kt$)/;
