@@ -1,4 +1,4 @@
-import { randomUUID } from "node:crypto";
+import * as fc from "fast-check";
 
 import { createBackup } from "@/features/backup/createBackup";
 import { openBackup } from "@/features/backup/openBackup";
@@ -18,6 +18,8 @@ import { createFakeLink } from "../../../dev/standIns/deviceLink";
 import { freshDatabase, openSqlite } from "../../support/sqlite";
 
 const nothing = () => undefined;
+let ids = 0;
+const newId = () => fc.sample(fc.uuid(), { seed: (ids += 1), numRuns: 1, unbiased: true })[0];
 
 /** Every row of every table, by column name. */
 export async function dump({ query }) {
@@ -77,7 +79,7 @@ export async function newPhone(databaseBytes?) {
   const services = {
     clock,
     backupFiles,
-    newId: randomUUID,
+    newId,
     deviceLink: link,
     cues: { sound: nothing, vibrate: nothing },
     phone: { keepAwake: nothing, onActiveChange: () => nothing },
@@ -95,7 +97,7 @@ export async function newPhone(databaseBytes?) {
 
   const phone = {
     ...{ db, disk, file, clock, wire, storage, settings, recorder },
-    async saveJob(details, id = randomUUID()) {
+    async saveJob(details, id = newId()) {
       await saveJob(db, id, { ...blankJob("m"), ...details }, clock.wallMs());
       return id;
     },

@@ -40,6 +40,15 @@ test.each([
   ["a changed depth", "damaged", () => altered(whole, "UPDATE depth_marks SET depth_m = 2")],
   ["a changed target", "damaged", () => altered(whole, "UPDATE jobs SET target_torque_nm = 25")],
   ["a missing table", "damaged", () => altered(whole, "DROP TABLE pile_events")],
+  [
+    "a pile whose row no longer matches its index",
+    "damaged",
+    async () => {
+      const { id, jobId } = (await crew.pile("P-1")).pile;
+      const at = Buffer.from(whole).lastIndexOf(id + jobId);
+      return whole.slice().fill("x".charCodeAt(0), at, at + 1);
+    },
+  ],
   ["a missing seal", "damaged", () => altered(whole, "DELETE FROM backup_seal")],
 ])("%s is refused as %s, and changes nothing", async (_, reason, make) => {
   const phone = await phoneWith("A-1");

@@ -54,5 +54,12 @@ export async function checkSeal(file: RawSql, onProgress: Progress): Promise<num
   if (checksum !== (await checksumOf({ query }, Number(madeAt), onProgress))) {
     throw new BackupRefusal("damaged");
   }
+  // The checksum reads a key from its index, and so misses damage to the row's own copy of it.
+  const [mismatch] = await query(
+    `SELECT 1 FROM (SELECT DISTINCT tbl_name FROM sqlite_schema WHERE type = 'index'),
+     pragma_integrity_check(tbl_name) WHERE integrity_check <> 'ok'`,
+    [],
+  );
+  if (mismatch) throw new BackupRefusal("damaged");
   return Number(madeAt);
 }
