@@ -1,7 +1,6 @@
-import { max, pairs, range } from "d3-array";
-import { scaleLinear } from "d3-scale";
+import { max, pairs } from "d3-array";
 
-import { stopwatch, type Formats } from "@/lib/formats";
+import type { Formats } from "@/lib/formats";
 import { GAP_MS } from "@/lib/limits";
 
 import {
@@ -16,11 +15,11 @@ import {
   torqueAxis,
 } from "./drawing";
 import type { Canvas, Drawing, Shape, Target } from "./drawing";
+import { timeAxis, type Stretch } from "./timeAxis";
 import { isGapBetween, joinColumns, type TraceColumn } from "./trace";
 
 /** Each redraw makes a new bitmap on a phone, so the path is held to about 600 points. */
 const MAX_DRAWN_COLUMNS = 300;
-const TICK_STEPS_S = [1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200, 21_600];
 
 export type TimeChart = {
   columns: readonly TraceColumn[];
@@ -48,17 +47,10 @@ function tracePath(columns: readonly TraceColumn[], x: Scale, y: Scale): string 
   return d;
 }
 
-function silences(columns: readonly TraceColumn[], endT: number): [number, number][] {
-  const between = pairs(columns, (before, after): [number, number] => [before[1], after[0]]);
+function silences(columns: readonly TraceColumn[], endT: number): Stretch[] {
+  const between = pairs(columns, (before, after): Stretch => [before[1], after[0]]);
   between.push([columns.at(-1)?.[1] ?? endT, endT]);
   return between.filter(([fromT, toT]) => toT - fromT >= GAP_MS);
-}
-
-function timeTicks(spanMs: number, room: number): number[] {
-  const wantedS = spanMs / 1000 / Math.max(1, room);
-  const stepS =
-    TICK_STEPS_S.find((step) => step >= wantedS) ?? Math.ceil(wantedS / 43_200) * 43_200;
-  return range(0, spanMs + 1, stepS * 1000);
 }
 
 /** Torque over time, with START/STOP windows shaded and gaps left open. */
@@ -76,13 +68,13 @@ export function drawTimeChart(chart: TimeChart, canvas: Canvas, formats: Formats
   if (right <= left || bottom <= top) return drawingOf(canvas, []);
 
   const spanMs = Math.max(endT - startT, chart.minSpanMs ?? 1000);
-  const x = scaleLinear([startT, startT + spanMs], [left, right]).clamp(true);
+  const gaps = silences(chart.columns, endT);
+  const { x, ticks } = timeAxis([startT, startT + spanMs], gaps, [left, right], character);
   const y = axis.scale.range([bottom, top]);
   const columnPx = Math.max(1, (right - left) / MAX_DRAWN_COLUMNS);
   const columns = joinColumns(chart.columns, (t) => Math.floor(x(t) / columnPx));
   const band = (fromT: number, toT: number): string =>
     box(x(fromT), top, Math.max(x(toT), x(fromT) + 1), bottom);
-  const tickWidth = stopwatch(spanMs).length * character;
 
   const shapes: Shape[] = [
     {
@@ -92,9 +84,7 @@ export function drawTimeChart(chart: TimeChart, canvas: Canvas, formats: Formats
     },
     {
       kind: "path",
-      d: silences(columns, endT)
-        .map(([fromT, toT]) => band(fromT, toT))
-        .join(""),
+      d: gaps.map(([fromT, toT]) => band(fromT, toT)).join(""),
       fill: "faultTint",
       stroke: "fault",
       dash: "3 3",
@@ -105,9 +95,9 @@ export function drawTimeChart(chart: TimeChart, canvas: Canvas, formats: Formats
       stroke: "rule",
     },
     ...axis.ticks.map((tick) => label(tick.text, left - 6, y(tick.torqueNm) + fontSize / 3, "end")),
-    ...timeTicks(spanMs, (right - left) / (tickWidth + character * 4))
-      .filter((ms) => x(startT + ms) + tickWidth / 2 <= width)
-      .map((ms) => label(stopwatch(ms), x(startT + ms), height - 3, "middle")),
+    ...ticks
+      .filter(({ at, text }) => at + (text.length * character) / 2 <= width)
+      .map(({ at, text }) => label(text, at, height - 3, "middle")),
   ];
   if (target) {
     const level = y(target.torqueNm);

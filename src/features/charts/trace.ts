@@ -43,9 +43,14 @@ export function extendTrace(trace: Trace, t: number, torqueNm: number, peakNm: n
   const bucketOf = (time: number): number => Math.floor((time - originT) / trace.bucketMs);
 
   const tail = trace.columns.splice(-1);
-  trace.columns.push(...joinColumns([...tail, [t, t, torqueNm, peakNm]], bucketOf));
+  const joined = joinColumns([...tail, [t, t, torqueNm, peakNm]], bucketOf);
+  trace.columns.push(...joined);
 
-  while (bucketOf(t) >= MAX_BUCKETS) {
+  // Only buckets with readings count, so that a night's break costs the rest no detail.
+  const isCrowded = ({ columns }: Trace): boolean =>
+    columns.length > MAX_BUCKETS &&
+    new Set(columns.map(([firstT]) => bucketOf(firstT))).size > MAX_BUCKETS;
+  while (joined.length > tail.length && isCrowded(trace)) {
     trace.bucketMs *= 2;
     trace.columns = joinColumns(trace.columns, bucketOf);
   }

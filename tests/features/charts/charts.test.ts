@@ -95,6 +95,18 @@ test("ten hours draw about 600 points from zero up, with their one spike and one
   expect(drawing.shapes.find((shape) => shape.kind === "text")).toMatchObject({ text: "0" });
 });
 
+test("a pile that is continued the next morning keeps its detail, and most of the width", () => {
+  const day = range(0, 600_000, 100);
+  const drawing = timeChart(traceOf([...day, ...day.map((t) => t + 18 * 3_600_000)], () => 4000));
+  const lines = linesOf(drawing);
+  expect(lines).toHaveLength(2);
+  for (const line of lines) {
+    expect(line.length).toBeGreaterThan(200);
+    expect(line.at(-1)![0] - line[0][0]).toBeGreaterThan(CANVAS.width * 0.4);
+  }
+  expect(drawing.shapes.map((shape) => shape.text).join(" ")).toMatch(/0:00 5:00 .*18:05:00/);
+});
+
 test("a link that drops after every reading still leaves a trace of bounded size", () => {
   expect(traceOf(range(0, 36_000_000, 4000), () => 4000).length).toBeLessThanOrEqual(1200);
 });
