@@ -196,6 +196,6 @@ test("the screen, the PDF and the CSVs agree on every figure of a pile", async (
     await expect(page.getByRole("main")).toContainText(line, { useInnerText: true });
     line
       .split(" ")
-      .forEach((text, column) => expectSame(Object.values(log[index])[6 + column], text));
+      .forEach((text, column) => expectSame(Object.values(log[index]).at(column - 6), text));
   }
 });

@@ -1,11 +1,18 @@
 import { finalLengthPhrase, resultPhrase } from "@/features/piles/phrases";
 import { tipElevationM } from "@/features/piles/record";
 
-import { reportedDoubts } from "../phrases";
 import type { ReportedPile, ReportOrder } from "../types";
 import type { Cells, Column } from "./cells";
 import { outcomeColumns, type Sheet } from "./sheet";
 import { siteTimeWriter } from "./siteTime";
+
+const INSPECTION_FIELDS = [
+  "equipment",
+  "calibratedOn",
+  "engineer",
+  "permitNumber",
+  "depthDatum",
+] as const;
 
 export function pilesSheet(order: ReportOrder, cells: Cells): Sheet {
   const { wording, job } = order;
@@ -41,8 +48,8 @@ export function pilesSheet(order: ReportOrder, cells: Cells): Sheet {
     words(t("sensor.serial"), ({ pile }) => pile.deviceSerial),
     number(t("piles.readings"), 0, ({ summary }) => summary.readingCount),
     number(t("sensor.dropped"), 0, ({ pile }) => pile.droppedCount),
-    words(t("reports.flags"), (row) => reportedDoubts(wording, job, row).join(" · ")),
     words(t("jobs.notes"), ({ pile }) => pile.notes),
+    ...INSPECTION_FIELDS.map((field) => words(t(`jobs.${field}`), () => job[field])),
   ];
   return { columns, write: (pile, emit) => emit([cells.join(columns, pile)]) };
 }

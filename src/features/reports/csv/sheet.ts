@@ -1,3 +1,4 @@
+import { reportedDoubts } from "../phrases";
 import type { ReadPages } from "../readAhead";
 import type { ReportedPile, ReportOrder } from "../types";
 import type { Cells, Column } from "./cells";
@@ -11,6 +12,14 @@ export type Sheet = {
     readPages: ReadPages,
   ): Promise<void>;
 };
+
+/** Every sheet has it, so that no figure travels without its doubts. */
+export function flagsColumn({ wording, job }: ReportOrder, cells: Cells): Column<ReportedPile> {
+  return cells.words(wording.t("reports.flags"), (row) => {
+    const unlocated = row.pile.latitude === null ? [wording.t("piles.noLocation")] : [];
+    return [...reportedDoubts(wording, job, row), ...unlocated].join(" · ");
+  });
+}
 
 /** Where a pile stands and how it ended. */
 export function outcomeColumns(

@@ -4,9 +4,20 @@ import { cellsFor, ROW_END, type Column } from "./cells";
 import { depthLogSheet } from "./depthLogSheet";
 import { pilesSheet } from "./pilesSheet";
 import { readingsSheet } from "./readingsSheet";
+import { flagsColumn } from "./sheet";
 
 /** Without it, Excel reads the file in the computer's own code page. */
 const BYTE_ORDER_MARK = "\ufeff";
+
+const JOB_FIELDS = [
+  "name",
+  "jobNumber",
+  "client",
+  "siteAddress",
+  "contractor",
+  "installer",
+  "pileSpec",
+] as const;
 
 const SHEETS = { readings: readingsSheet, piles: pilesSheet, depthLog: depthLogSheet };
 
@@ -21,11 +32,9 @@ export async function writeCsv(
   const cells = cellsFor(formats);
   const sheet = SHEETS[order.content.sheet](order, cells);
   const identity: Column<ReportedPile>[] = [
-    cells.words(t("jobs.name"), () => job.name),
-    cells.words(t("jobs.jobNumber"), () => job.jobNumber),
-    cells.words(t("jobs.client"), () => job.client),
-    cells.words(t("jobs.siteAddress"), () => job.siteAddress),
+    ...JOB_FIELDS.map((field) => cells.words(t(`jobs.${field}`), () => job[field])),
     cells.words(t("piles.code"), ({ pile }) => pile.pileCode),
+    flagsColumn(order, cells),
   ];
 
   const titles = [...identity, ...sheet.columns].map(({ title }) => cells.text(title));
