@@ -34,7 +34,9 @@ module.exports = {
       ...shared,
       displayName: "Logic",
       // For speed: no React Native set-up, and no trip out of the sandbox for each built-in.
-      transform: { "\\.m?[jt]sx?$": ["babel-jest", { caller: { platform: "web", isServer: true } }] },
+      transform: {
+        "\\.m?[jt]sx?$": ["babel-jest", { caller: { platform: "web", isServer: true } }],
+      },
       sandboxInjectedGlobals: ["Array", "JSON", "Math", "Object", "Promise", "String", "Symbol"],
       testMatch: ["<rootDir>/tests/!(services)/**/*.test.ts"],
     },

@@ -204,6 +204,14 @@ test("the next pile takes two taps, a refusal needs review, and a pile can be co
 
   await openPile(page, "P-09");
   await tap(page, "Continue this pile");
+  await send(page, ...foot(9, 5000));
+  await tap(page, "Discard");
+  await expect(shown(page, "goes back to how it was finished")).toBeVisible();
+  await page.getByRole("alertdialog").getByRole("button", { name: "Discard" }).click();
+  await expect(figure(page, "pile-row")).toContainText(["Below target torque", "Needs review"]);
+
+  await openPile(page, "P-09");
+  await tap(page, "Continue this pile");
   await send(page, { torque: 0, rpm: 0, rotations: 8 });
   await tap(page, "START");
   await send(page, ...foot(3, 3500));
@@ -211,6 +219,19 @@ test("the next pile takes two taps, a refusal needs review, and a pile can be co
   await openPile(page, "P-09");
   await expectFigures(page, { result: "Meets criteria", total: "8", final: "3,500" });
   await expect(figure(page, "pile-flags")).toContainText("Continued after Finish");
+});
+
+test("a pile that began to go in before it was created says so", async ({ page }) => {
+  await createJob(page, { "Target torque": "3000" });
+  await tap(page, "New pile");
+  await expect(button(page, "START")).toBeVisible();
+  await send(page, ...foot(1, 6000));
+  await tap(page, "START");
+  await send(page, ...foot(2, 3500));
+  await finishPile(page);
+  await openPile(page);
+  await expectFigures(page, { result: "Needs review", total: "4" });
+  await expect(figure(page, "pile-flags")).toContainText("Begun late");
 });
 
 test("in a long job, Finish brings the new pile's result into view", async ({ page }) => {

@@ -98,6 +98,7 @@ export const pileEvents = sqliteTable(
     kind: text({
       enum: [
         ...NOTE_KINDS,
+        "begunLate",
         "stoppedWithoutSignal",
         "sensorChanged",
         "resumed",

@@ -8,11 +8,17 @@ import { turnsSeenDespiteReset } from "./rotations";
 import type { Flag, FlagCode, PileEvent, PileRecord } from "./types";
 
 export const POOR_GPS_M = 50;
+/** Fewer uncounted turns than these only line up a bolt hole. */
+export const DOUBTFUL_TURNS = 2;
 
 /** These are worth printing, but cast no doubt on a figure. */
 const REMARKS: readonly FlagCode[] = ["continued", "depthEdited", "poorGps"];
 
 export const castsDoubt = (flag: Flag): boolean => !REMARKS.includes(flag.code);
+
+/** Rounded, since a hundred steps of 0.02 do not add up to exactly 2. */
+const sumTurns = (entries: WeighedReading[], turnsOf: (entry: WeighedReading) => number): number =>
+  roundTo(sum(entries, turnsOf), 6);
 
 function silentMsInWindows(record: PileRecord, weighed: readonly WeighedReading[]): number {
   return sum(weighed, ({ reading: { t } }, index) => {
@@ -46,14 +52,12 @@ export function raiseFlags(
   const inWindow = (entry: WeighedReading): boolean => entry.reading.windowIndex !== null;
   const lastLoaded = weighed.findLastIndex((entry) => entry.loaded);
   const afterLoad = lastLoaded < 0 ? [] : weighed.slice(lastLoaded + 1);
-  // Rounded, since a hundred steps of 0.02 do not add up to exactly 2.
-  const outsideTurns = roundTo(
-    sum(weighed, (entry) => (inWindow(entry) ? 0 : entry.loadedTurns)),
-    6,
-  );
-  const unloadedTurns = roundTo(
-    sum(afterLoad.filter(inWindow), (entry) => entry.turns - entry.loadedTurns),
-    6,
+  const outside = weighed.filter((entry) => !inWindow(entry));
+  const outsideTurns = sumTurns(outside, (entry) => entry.loadedTurns);
+  const unseenTurns = sumTurns(outside, (entry) => entry.unseenTurns);
+  const unloadedTurns = sumTurns(
+    afterLoad.filter(inWindow),
+    (entry) => entry.turns - entry.loadedTurns,
   );
   const seenTurns = turnsSeenDespiteReset(windows);
   const silentMs = silentMsInWindows(record, weighed);
@@ -65,7 +69,9 @@ export function raiseFlags(
   raiseIfLogged("sensorChanged");
   raiseIfLogged("resumed");
   raiseIfLogged("interrupted");
-  raise("loadOutsideWindow", outsideTurns >= 2, outsideTurns);
+  raiseIfLogged("begunLate");
+  raise("loadOutsideWindow", outsideTurns >= DOUBTFUL_TURNS, outsideTurns);
+  raise("unseenTurns", unseenTurns >= DOUBTFUL_TURNS, unseenTurns);
   raise("unloadedTurns", unloadedTurns > 1, unloadedTurns);
   raise("noStart", windows.length === 0);
   raise("readingsLost", pile.lostCount > 0, pile.lostCount);

@@ -17,6 +17,8 @@ export type WeighedReading = {
   /** How far the count rose since the reading before. */
   turns: number;
   loadedTurns: number;
+  /** Turns that a gap hid, with no load on either side to say what they were. */
+  unseenTurns: number;
 };
 
 const isTurning = (reading: Reading): boolean => reading.rpm > 0 && reading.torqueNm > 0;
@@ -38,10 +40,10 @@ export function weighReadings(record: PileRecord, readings: readonly Reading[]):
       before?.rotationCount ?? record.windows[reading.windowIndex ?? -1]?.startCount ?? Infinity;
     const turns = Math.max(0, reading.rotationCount - fromCount);
     const loaded = isLoaded(reading);
+    const endsGap = before !== undefined && reading.t - before.t >= GAP_MS;
     // Leaving out turns that a gap hid would overstate the advance per turn.
-    const loadedIntoGap =
-      before !== undefined && reading.t - before.t >= GAP_MS && isLoaded(before);
-    return { reading, loaded, turns, loadedTurns: loaded || loadedIntoGap ? turns : 0 };
+    const loadedTurns = loaded || (endsGap && isLoaded(before)) ? turns : 0;
+    return { reading, loaded, turns, loadedTurns, unseenTurns: endsGap ? turns - loadedTurns : 0 };
   });
 }
 

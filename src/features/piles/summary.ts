@@ -6,6 +6,12 @@ import { lastTurn, weighReadings } from "./load";
 import { totalRotations } from "./rotations";
 import type { PileRecord, PileSummary, Reading } from "./types";
 
+/** The pile's own maximum covers messages whose rows were lost to a full buffer. */
+export function highestTorqueNm({ pile }: PileRecord, readings: readonly Reading[]): number | null {
+  const peaksNm = [max(readings, (reading) => reading.peakTorqueNm), pile.maxTorqueNm];
+  return max(peaksNm, (peakNm) => peakNm) ?? null;
+}
+
 /** The one source of a pile's figures, for the screens and the reports alike. */
 export function summarisePile(record: PileRecord, readings: readonly Reading[]): PileSummary {
   const weighed = weighReadings(record, readings);
@@ -17,12 +23,10 @@ export function summarisePile(record: PileRecord, readings: readonly Reading[]):
   // Inside a window or not, since START gets forgotten.
   const finalTurn = lastTurn(weighed);
   const finalTorqueNm = median(finalTurn, (reading) => reading.torqueNm) ?? null;
-  // The pile's own maximum covers messages whose rows were lost to a full buffer.
-  const peaksNm = [max(readings, (reading) => reading.peakTorqueNm), record.pile.maxTorqueNm];
 
   return {
     totalRotations: totalRotations(record.windows),
-    maxTorqueNm: max(peaksNm, (peakNm) => peakNm) ?? null,
+    maxTorqueNm: highestTorqueNm(record, readings),
     finalTorqueNm: log.endsUnloaded ? null : finalTorqueNm,
     averageTorqueNm: mean(working, (reading) => reading.torqueNm) ?? null,
     finalAngleDeg: median(finalTurn, (reading) => reading.angleDeg) ?? null,

@@ -2,11 +2,18 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { TraceColumn } from "@/features/charts/trace";
 import { touchJob } from "@/features/jobs/repositories/jobRepository";
-import { deletePile, findRecordingPile } from "@/features/piles/repositories/pileRepository";
+import { withEvent } from "@/features/piles/record";
+import {
+  deletePile,
+  findRecordingPile,
+  revertPile,
+} from "@/features/piles/repositories/pileRepository";
 import { allReadings, lastReadingTime } from "@/features/piles/repositories/readingRepository";
-import { findRecord, saveCompletedRecord } from "@/features/piles/repositories/recordRepository";
-import { openWindow } from "@/features/piles/rotations";
-import type { DepthRow, PileRecord, Reading } from "@/features/piles/types";
+import {
+  findCompletedPile,
+  saveCompletedRecord,
+} from "@/features/piles/repositories/recordRepository";
+import type { CompletedPile, DepthRow, PileRecord, Reading } from "@/features/piles/types";
 import { oneAtATime } from "@/lib/oneAtATime";
 
 import { blankRecord, type Drive, type NewPile } from "./drive/drive";
@@ -18,13 +25,14 @@ import type { RecorderParts, RecorderState } from "./types";
 export type Recorder = {
   store: StoreApi<RecorderState>;
   /** Starts storing at once, even while writes fail. The caller has checked that the ID is free. */
-  begin(pile: NewPile): void;
+  begin(pile: NewPile, isLate?: boolean): void;
   /** Gives whether the press took effect. */
   press(press: Press): boolean;
   /** Writes all that waits, and gives whether it is saved. */
   flush(): Promise<boolean>;
   /** Rejects while anything is unsaved, and the pile then keeps recording. */
   finish(): Promise<void>;
+  /** Deletes the pile. One that was just continued goes back to how it was finished. */
   discard(): Promise<void>;
   /** Looks for a pile that a crash left recording. */
   findStranded(): Promise<void>;
@@ -46,16 +54,18 @@ export function createRecorder(parts: RecorderParts): Recorder {
     unsavedCount: null,
     locationUnavailable: false,
     stranded: null,
+    continuedFrom: null,
   }));
   let session: Session | null = null;
   // A second tap waits for the first, and then finds nothing left to do.
   const inTurn = oneAtATime();
 
-  function open(opening: Opening): void {
+  function open(opening: Opening, continuedFrom: CompletedPile | null = null): void {
     const stranded = store.getState().stranded?.record;
     if (session || (stranded && stranded !== opening.record)) {
       throw new Error("Another pile is recording.");
     }
+    store.setState({ continuedFrom });
     session = openSession(parts, store, opening);
   }
 
@@ -99,13 +109,17 @@ export function createRecorder(parts: RecorderParts): Recorder {
 
   return {
     store,
-    begin(pile) {
+    begin(pile, isLate) {
       const identity = {
         id: services.newId(),
         startedAt: Math.round(clock.wallMs()),
         timeZone: clock.timeZone(),
       };
-      open({ record: blankRecord({ ...pile, ...identity }), readings: [], reopenedAs: null });
+      const blank = blankRecord({ ...pile, ...identity });
+      const record = isLate
+        ? withEvent(blank, { kind: "begunLate", t: identity.startedAt, readingSeq: 0 })
+        : blank;
+      open({ record, readings: [], reopenedAs: null });
     },
     press(press) {
       const taken = session?.apply(press) ?? false;
@@ -121,9 +135,14 @@ export function createRecorder(parts: RecorderParts): Recorder {
         await complete(drive.record, finishedRecord(drive, now), readings());
       }),
     discard: () =>
-      end(({ queue }, { record }) =>
-        queue.abandonAfter(() => deletePile(db, record.pile, clock.wallMs())),
-      ),
+      end(({ queue }, { record }) => {
+        const { continuedFrom } = store.getState();
+        return queue.abandonAfter(() =>
+          continuedFrom
+            ? revertPile(db, continuedFrom)
+            : deletePile(db, record.pile, clock.wallMs()),
+        );
+      }),
     async findStranded() {
       const record = session ? null : await findRecordingPile(db);
       if (!record) return;
@@ -135,17 +154,14 @@ export function createRecorder(parts: RecorderParts): Recorder {
       settleStranded((record, readings) => open({ record, readings, reopenedAs: "resumed" })),
     finishStranded: () =>
       settleStranded(async (record, readings) => {
-        // After STOP, with the pile at rest, the cut cost nothing.
-        const wasDriving = openWindow(record.windows) !== null || (readings.at(-1)?.rpm ?? 0) > 0;
-        await complete(record, cutOffRecord(record, readings, wasDriving), readings);
+        await complete(record, cutOffRecord(record, readings), readings);
         await release();
       }),
     async continuePile(pileId) {
-      const finished = await findRecord(db, pileId);
-      if (finished?.pile.status !== "completed" || session)
-        throw new Error("The pile cannot be continued now.");
+      const finished = await findCompletedPile(db, pileId);
+      if (!finished || session) throw new Error("The pile cannot be continued now.");
       const readings = await allReadings(db, pileId);
-      open({ record: finished, readings, reopenedAs: "continued" });
+      open({ record: finished, readings, reopenedAs: "continued" }, finished);
     },
     traceColumns: () => session?.trace.columns ?? [],
     depthRows() {

@@ -1,5 +1,5 @@
 import type { Database } from "@/db/database";
-import type { PileRecord } from "@/features/piles/types";
+import type { CompletedPile, PileRecord } from "@/features/piles/types";
 import type { Sensor } from "@/features/sensor/sensor";
 import type { Phone, Services } from "@/services/types";
 
@@ -13,6 +13,8 @@ export type RecorderState = {
   /** Readings that wait behind a failed write; null while writes work. */
   unsavedCount: number | null;
   locationUnavailable: boolean;
+  /** The recording pile as it was finished, if it has been continued since the app was launched. */
+  continuedFrom: CompletedPile | null;
   /** A pile found recording at launch. Nothing is added to it until the crew has chosen. */
   stranded: { record: PileRecord; lastReadingT: number | null } | null;
 };

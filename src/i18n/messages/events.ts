@@ -9,6 +9,12 @@ export const events = {
   },
   obstruction: { en: "Obstruction", fr: "Obstacle", pt: "Obstrução", de: "Hindernis" },
   refusal: { en: "Refusal", fr: "Refus", pt: "Nega", de: "Kein Eindrehfortschritt" },
+  begunLate: {
+    en: "Recording begun in mid-drive",
+    fr: "Enregistrement lancé en cours de vissage",
+    pt: "Registro iniciado durante a instalação",
+    de: "Aufzeichnung beim Eindrehen begonnen",
+  },
   stoppedWithoutSignal: {
     en: "Counting ended with no signal",
     fr: "Comptage arrêté sans signal",

@@ -43,6 +43,18 @@ export const flags = {
     pt: "{{amount}} voltas sob carga fora de INICIAR/PARAR não estão no total",
     de: "{{amount}} Umdrehungen unter Last außerhalb von START/STOPP fehlen in der Summe",
   },
+  begunLate: {
+    en: "Begun late: the pile turned under load before the recording started",
+    fr: "Début tardif : le pieu a tourné en charge avant l’enregistrement",
+    pt: "Início tardio: a estaca girou sob carga antes de o registro começar",
+    de: "Später Beginn: Der Pfahl drehte schon vor der Aufzeichnung unter Last",
+  },
+  unseenTurns: {
+    en: "{{amount}} turns without signal outside START/STOP have no torque reading",
+    fr: "{{amount}} tours sans signal hors DÉPART/ARRÊT n’ont aucune mesure de couple",
+    pt: "{{amount}} voltas sem sinal fora de INICIAR/PARAR não têm leitura de torque",
+    de: "{{amount}} Umdrehungen ohne Signal außerhalb von START/STOPP haben keinen Messwert",
+  },
   unloadedTurns: {
     en: "{{amount}} turns without load after the final torque are in the total",
     fr: "{{amount}} tours à vide après le couple final figurent au total",

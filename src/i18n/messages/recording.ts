@@ -16,6 +16,18 @@ export const recording = {
     pt: "Descartar a estaca {{code}}?",
     de: "Pfahl {{code}} verwerfen?",
   },
+  revertTitle: {
+    en: "Discard what was added to pile {{code}}?",
+    fr: "Abandonner ce qui a été ajouté au pieu {{code}} ?",
+    pt: "Descartar o que foi acrescentado à estaca {{code}}?",
+    de: "Fortsetzung von Pfahl {{code}} verwerfen?",
+  },
+  revertHint: {
+    en: "The pile goes back to how it was finished.",
+    fr: "Le pieu revient à l’état où il a été terminé.",
+    pt: "A estaca volta a ficar como foi concluída.",
+    de: "Der Pfahl bleibt so, wie er abgeschlossen wurde.",
+  },
   create: { en: "Create pile", fr: "Créer le pieu", pt: "Criar estaca", de: "Pfahl anlegen" },
   createHint: {
     en: "START also creates the pile and begins counting.",

@@ -44,7 +44,7 @@ describe("Finish after a crash", () => {
     expect(site.state().stranded).toBeNull();
   });
 
-  test("raises no flag when the pile was stopped and at rest", async () => {
+  test("flags a pile that was at rest too, since another section may have followed", async () => {
     const site = await startedPile();
     site.turn(2, 3000);
     site.send();
@@ -52,7 +52,7 @@ describe("Finish after a crash", () => {
     await settle();
     await site.crash();
     await site.recorder.finishStranded();
-    expect(flagsOf(await site.completed())).toEqual([]);
+    expect(flagsOf(await site.completed())).toEqual(["interrupted"]);
   });
 
   test("closes a window that has no reading yet at 0", async () => {

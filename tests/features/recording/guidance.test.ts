@@ -57,6 +57,12 @@ test("the goal stands while the machine rests, and goes when the pile spins out"
   expect(banners()).toEqual([]);
 });
 
+test("a pile that breaks through to no load on its way to the minimum depth has not reached its goal", async () => {
+  const { site, sounds } = await guidedPile({ targetTorqueNm: ftlbf(5000), minDepthM: ft(4) });
+  site.driveFeet(5500, 200, 200, 200);
+  expect(sounds).toEqual([]);
+});
+
 test("judged by the final length, the goal waits until that average reaches the target", async () => {
   const { site, sounds } = await guidedPile({ ...EDMONDS, judgedTorque: "finalLength" });
   site.driveFeet(1000, 3300, 3300);

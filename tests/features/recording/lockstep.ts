@@ -36,7 +36,10 @@ export function lockstep(site: Site, seen: Set<string>) {
   let connection = { far: site.far(), dial: 0, from: 0 };
   let pileClockMs = 0;
   let healthySince = -Infinity;
-  let ending: { done: Promise<boolean>; outcome: model.ModelPile | null } | null = null;
+  let ending: { how: string; done: Promise<boolean>; outcome: model.ModelPile | null } | null =
+    null;
+  /** What Discard goes back to. */
+  let finishedAs = "null";
 
   const now = () => handset.now() + pileClockMs;
   const remember = () => candidates.push({ at: handset.now(), state: JSON.stringify(pile) });
@@ -50,6 +53,7 @@ export function lockstep(site: Site, seen: Set<string>) {
       justResumed: true,
       last: open && { t: open.times.at(-1)!, count: open.counts.at(-1)! },
     };
+    finishedAs = event === "continued" ? JSON.stringify(pile) : "null";
     if (event) pile.events.push(event);
     remember();
   }
@@ -88,10 +92,10 @@ export function lockstep(site: Site, seen: Set<string>) {
     await handset.releaseCommits();
     if (!ending) return;
 
-    const { done, outcome } = ending;
+    const { how, done, outcome } = ending;
     ending = null;
     expect(await done).toBe(state === "working");
-    seen.add(`${outcome ? "finish" : "discard"} on a ${state} disk`);
+    seen.add(`${how} on a ${state} disk`);
     if (state === "full") return;
     if (outcome) {
       pile = outcome;
@@ -132,12 +136,12 @@ export function lockstep(site: Site, seen: Set<string>) {
     async end(how: "finish" | "discard") {
       if (ending) return;
       await setDisk("slow");
-      const outcome = how === "finish" ? JSON.parse(JSON.stringify(pile)) : null;
-      if (outcome) model.closeWindow(outcome, { ...memory }, now());
+      const outcome = JSON.parse(how === "finish" ? JSON.stringify(pile) : finishedAs);
+      if (how === "finish") model.finish(outcome, { ...memory }, now());
       const done = site.recorder[how]()
         .then(() => true)
         .catch(() => false);
-      ending = { done, outcome };
+      ending = { how, done, outcome };
     },
     async settle() {
       await settle();
@@ -165,14 +169,14 @@ export function lockstep(site: Site, seen: Set<string>) {
         await site.recorder.resumeStranded();
         return opened("resumed");
       }
-      if (model.openOf(pile) || pile.rows.at(-1)?.rpm) pile.events.push("interrupted");
+      pile.events.push("interrupted");
       model.closeWindow(pile, {}, null);
       await site.recorder.finishStranded();
       await continueCompleted();
     },
     async finish() {
       await setDisk("working");
-      model.closeWindow(pile, memory, now());
+      model.finish(pile, memory, now());
       await site.recorder.finish();
       await expectCompleted();
     },

@@ -76,12 +76,17 @@ export function closeWindow(pile: ModelPile, memory: Memory, now: number | null)
   if (now !== null && !isLive(memory, now)) pile.events.push("stoppedWithoutSignal");
 }
 
+export function finish(pile: ModelPile, memory: Memory, now: number) {
+  if (memory.stranger && !openOf(pile)) pile.events.push("stoppedWithoutSignal");
+  closeWindow(pile, memory, now);
+}
+
 /** Gives whether the press takes effect. */
 export function press(pile: ModelPile, memory: Memory, button: string, now: number): boolean {
   const { last, press: before, stranger, question } = memory;
   const open = openOf(pile);
   if (button === "start" || button === "stop") {
-    const slip = before && now - before.at < 400 && Math.abs(last!.count - before.count) < 1;
+    const slip = before && now - before.at < 400 && Math.abs(last!.count - before.count) <= 1;
     if (slip || (button === "start" ? open || !isLive(memory, now) : !open)) return false;
     if (open) closeWindow(pile, memory, now);
     else pile.windows.push({ counts: [last!.count], times: [last!.t], open: true });
@@ -130,13 +135,14 @@ const isLoaded = (row: Row) => row.rpm > 0 && row.torque > 0;
 
 export function expectedFlags({ rows, windows, events, fresh }: ModelPile) {
   const lastLoaded = rows.findLastIndex(isLoaded);
-  let [outside, free] = [0, 0];
+  let [outside, unseen, free] = [0, 0, 0];
   rows.forEach((row, index) => {
     const before = fresh.includes(index) ? undefined : rows[index - 1];
     const from = before?.rotations ?? windows[row.window ?? -1]?.counts[0] ?? row.rotations;
     const turns = Math.max(0, row.rotations - from);
     const loaded = isLoaded(row) || (before && isLoaded(before) && row.t - before.t >= 3000);
     if (loaded && row.window === null) outside += turns;
+    if (!loaded && row.window === null && before && row.t - before.t >= 3000) unseen += turns;
     if (!loaded && row.window !== null && lastLoaded >= 0 && index > lastLoaded) free += turns;
   });
   const hasGap = ({ times }: Window) => {
@@ -150,6 +156,7 @@ export function expectedFlags({ rows, windows, events, fresh }: ModelPile) {
     windows.some(hasGap) && "signalGap",
     windows.length === 0 && "noStart",
     outside >= 2 && "loadOutsideWindow",
+    unseen >= 2 && "unseenTurns",
     free > 1 && "unloadedTurns",
     ...new Set(events.filter((event) => event !== "turnsLeftOut")),
   ];

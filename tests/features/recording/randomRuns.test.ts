@@ -100,5 +100,6 @@ test("2,000 random runs of messages, presses, faults and restarts store what the
     "stoppedWithoutSignal",
     "turnsLeftOut",
     "unloadedTurns",
+    "unseenTurns",
   ]);
 }, 240_000);

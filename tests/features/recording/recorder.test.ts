@@ -138,6 +138,24 @@ describe("a pile continued after Finish", () => {
     expect(assess(done, { targetTorqueNm: ftlbf(5000) }).verdict).toBe("meets");
   });
 
+  test("goes back to how it was finished on Discard, whatever was done meanwhile", async () => {
+    const site = await startedPile();
+    site.driveFeet(3000, 4000);
+    const before = [await site.finish(), await site.rows()];
+    await site.recorder.continuePile(site.pileId);
+    site.turn(1, 9000);
+    ["undoMark", "start"].forEach(site.press);
+    site.driveFeet(9000, 9000);
+    site.note("refusal");
+    await settle();
+
+    await site.recorder.discard();
+    expect([await site.completed(), await site.rows()]).toEqual(before);
+    site.begin();
+    await site.recorder.discard();
+    expect(site.handset.count("piles")).toBe(1);
+  });
+
   test("keeps its final torque through a half-second nudge", async () => {
     const site = await continued();
     site.turn(0.1, 9000);

@@ -33,7 +33,7 @@ export async function asArriving(
 ): Promise<{ record: PileRecord; readings: Reading[] | null }> {
   if (record.pile.status === "completed") return { record, readings: null };
   const readings = await allReadings(backup, record.pile.id);
-  return { record: cutOffRecord(record, readings, true), readings };
+  return { record: cutOffRecord(record, readings), readings };
 }
 
 /** A transaction to each pile, so a kill or a full disk leaves only whole ones. Needs the backup attached. */

@@ -1,8 +1,16 @@
 import { sort } from "d3-array";
-import { eq } from "drizzle-orm";
+import { and, eq, gte } from "drizzle-orm";
 
 import type { Database, SqlAccess } from "@/db/database";
-import { jobs, pileDigests, piles } from "@/db/schema";
+import {
+  depthMarks,
+  jobs,
+  pileDigests,
+  pileEvents,
+  piles,
+  readings as readingRows,
+  rotationWindows,
+} from "@/db/schema";
 import { touchJob } from "@/features/jobs/repositories/jobRepository";
 
 import { codeKey, codeSortKey } from "../pileCode";
@@ -80,6 +88,25 @@ export async function deletePile(
   await db.transaction(async (tx) => {
     await tx.orm.delete(piles).where(eq(piles.id, pile.id));
     await touchJob(tx, pile.jobId, now);
+  });
+}
+
+/** Puts a pile that was continued back as it was finished. */
+export async function revertPile(db: Database, finished: CompletedPile): Promise<void> {
+  const { pile, summary, trace } = finished;
+  await db.transaction(async (tx) => {
+    await tx.orm
+      .delete(readingRows)
+      .where(and(eq(readingRows.pileId, pile.id), gte(readingRows.seq, summary.readingCount)));
+    for (const table of [rotationWindows, depthMarks, pileEvents, pileDigests]) {
+      await tx.orm.delete(table).where(eq(table.pileId, pile.id));
+    }
+    await saveRecord(
+      tx,
+      { pile: { ...pile, status: "recording" }, windows: [], marks: [], events: [] },
+      finished,
+    );
+    await tx.orm.insert(pileDigests).values({ pileId: pile.id, summary, trace });
   });
 }
 

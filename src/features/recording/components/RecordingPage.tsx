@@ -1,9 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { PageDock } from "@/components/common/Page";
-import { RemovalPrompt } from "@/components/common/RemovalPrompt";
 import { WriteFault } from "@/components/common/WriteFault";
 import { Button } from "@/components/ui/button";
 import type { Job } from "@/features/jobs/types";
@@ -13,6 +12,7 @@ import { useWording } from "@/i18n/wording";
 import { useGuidanceFor } from "../hooks/useGuidance";
 import { useNewPile } from "../hooks/useNewPile";
 import { useRecorder, useRecording } from "../hooks/useRecorder";
+import { DiscardButton } from "./DiscardButton";
 import { RecordingLayout } from "./RecordingLayout";
 
 type Props = {
@@ -29,7 +29,6 @@ export function RecordingPage({ job, piles, onOpenDevice, onClosed }: Props): Re
   const newPile = useNewPile(job.id, piles);
   const code = useRecording(({ drive }) => drive?.record.pile.pileCode);
   const pileId = useRecording(({ drive }) => drive?.record.pile.id);
-  const [discarding, setDiscarding] = useState(false);
   useGuidanceFor(job);
 
   const finishing = useMutation({
@@ -38,13 +37,7 @@ export function RecordingPage({ job, piles, onOpenDevice, onClosed }: Props): Re
 
   const actions = code !== undefined && (
     <View className="flex-row gap-1 pr-3">
-      <Button
-        iconOnly
-        look="bare"
-        icon="trash-2"
-        label={t("common.discard")}
-        onPress={() => setDiscarding(true)}
-      />
+      <DiscardButton code={code} onDiscarded={() => onClosed()} />
       <Button
         className="min-h-12"
         label={t("recording.finish")}
@@ -64,15 +57,6 @@ export function RecordingPage({ job, piles, onOpenDevice, onClosed }: Props): Re
         fault={finishing.isError && <WriteFault title={t("recording.finishFailed")} />}
         onOpenDevice={onOpenDevice}
       />
-      {discarding && code !== undefined && (
-        <RemovalPrompt
-          title={t("recording.discardTitle", { code })}
-          message={t("piles.deleteHint")}
-          verb={t("common.discard")}
-          onRemove={() => recorder.discard().then(() => onClosed())}
-          onClose={() => setDiscarding(false)}
-        />
-      )}
     </PageDock>
   );
 }

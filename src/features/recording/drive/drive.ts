@@ -1,9 +1,8 @@
-import { max } from "d3-array";
-
 import { isNote } from "@/features/piles/phrases";
 import { codeKey } from "@/features/piles/pileCode";
 import { latestTime, withEvent } from "@/features/piles/record";
 import { openWindow } from "@/features/piles/rotations";
+import { highestTorqueNm } from "@/features/piles/summary";
 import type { Pile, PileEvent, PileRecord, Reading } from "@/features/piles/types";
 import type { DeviceMessage } from "@/features/sensor/message";
 import { GAP_MS } from "@/lib/limits";
@@ -71,13 +70,12 @@ export function driveFrom(record: PileRecord, readings: readonly Reading[]): Dri
   const open = openWindow(record.windows);
   const count = open && row?.windowIndex !== open.index ? open.startCount : row?.rotationCount;
   const t = Math.max(row?.t ?? -Infinity, open?.startedAt ?? record.pile.startedAt);
-  const peaksNm = [max(readings, (reading) => reading.peakTorqueNm), record.pile.maxTorqueNm];
   return {
     record,
     last: count === undefined ? null : { t, count, arrivedAt: -Infinity },
     slot: null,
     nextSeq: readings.length,
-    maxTorqueNm: max(peaksNm, (peakNm) => peakNm) ?? null,
+    maxTorqueNm: highestTorqueNm(record, readings),
     lastPress: null,
     stranger: null,
     resuming: false,

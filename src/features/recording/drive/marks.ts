@@ -1,16 +1,21 @@
 import { withMarks, withPile } from "@/features/piles/record";
+import { openWindow } from "@/features/piles/rotations";
 import type { DepthMark } from "@/features/piles/types";
 import { LIMITS } from "@/lib/limits";
 import { DEPTH_TOLERANCE_M } from "@/lib/units";
 
-import { momentOf, type Drive } from "./drive";
+import { hasSignal, momentOf, type Drive } from "./drive";
 
 const CORRECTION_MS = 30_000;
 const CORRECTION_TURNS = 2;
 
 /** One typed depth straight after another is the same measurement, typed again. */
-function corrects(mark: DepthMark, earlier: DepthMark | undefined): boolean {
+function corrects(mark: DepthMark, drive: Drive, now: number): boolean {
+  const earlier = drive.record.marks.at(-1);
   if (mark.source !== "keypad" || earlier?.source !== "keypad") return false;
+  // Without a signal the count stands still, though the pile goes on down.
+  const drivesUnseen = openWindow(drive.record.windows) && !hasSignal(drive, now);
+  if (drivesUnseen && mark.depthM > earlier.depthM) return false;
   const turns = Math.abs(
     (mark.rotationCount ?? 0) - (earlier.rotationCount ?? mark.rotationCount ?? 0),
   );
@@ -33,7 +38,7 @@ export function markDepth(
     rotationCount: drive.last?.count ?? null,
   };
   const { marks } = drive.record;
-  const kept = corrects(mark, marks.at(-1)) ? marks.slice(0, -1) : marks;
+  const kept = corrects(mark, drive, now) ? marks.slice(0, -1) : marks;
   return { ...drive, record: withMarks(drive.record, [...kept, mark]) };
 }
 

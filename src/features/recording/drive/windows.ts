@@ -10,7 +10,7 @@ const SLIP_TURNS = 1;
 /** A glove that bounces on the button presses it twice. */
 function isSlip({ lastPress, last }: Drive, now: number): boolean {
   if (!lastPress || !last) return false;
-  return now - lastPress.at < SLIP_MS && Math.abs(last.count - lastPress.count) < SLIP_TURNS;
+  return now - lastPress.at < SLIP_MS && Math.abs(last.count - lastPress.count) <= SLIP_TURNS;
 }
 
 function withWindows(record: PileRecord, windows: RotationWindow[]): PileRecord {

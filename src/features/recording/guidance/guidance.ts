@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Criteria } from "@/features/jobs/types";
 import { overFinalLength } from "@/features/piles/finalLength";
+import { DOUBTFUL_TURNS } from "@/features/piles/flags";
 import { openWindow } from "@/features/piles/rotations";
 import type { Sensor } from "@/features/sensor/sensor";
 import type { Signal } from "@/features/sensor/types";
@@ -14,6 +15,8 @@ export type Guidance = {
   store: StoreApi<{ alerts: Alert[] }>;
   /** Watches against a job's criteria until released. The preview does too: START gets forgotten. */
   follow(job: Criteria): Unsubscribe;
+  /** Whether the preview saw part of a pile go in. */
+  missedTheStart(): boolean;
 };
 
 type Parts = { sensor: Sensor; recorder: Recorder; cues: Cues; soundsOn(): boolean };
@@ -70,6 +73,7 @@ export function createGuidance({ sensor, recorder, cues, soundsOn }: Parts): Gui
 
   return {
     store,
+    missedTheStart: () => lookout.uncountedTurns() >= DOUBTFUL_TURNS,
     follow(job) {
       followed.push(job);
       return () => {

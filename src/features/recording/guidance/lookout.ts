@@ -27,6 +27,8 @@ export type Situation = {
 };
 
 export type Lookout = {
+  /** Turns under load since counting last stopped, or since the watch began. */
+  uncountedTurns(): number;
   take(signal: Signal, situation: Situation): void;
   /** `shown` is true right now, and `raised` has just become so. The most urgent comes first. */
   judge(situation: Situation): { shown: Alert[]; raised: Alert[] };
@@ -44,6 +46,7 @@ export function createLookout(): Lookout {
   let latest: Signal | null = null;
   let loaded = false;
   let uncountedTurns = 0;
+  let freeTurns = 0;
 
   function goal({ job, depthM, finalLengthNm }: Situation): Condition {
     const { targetTorqueNm: targetNm, minDepthM } = job;
@@ -75,12 +78,17 @@ export function createLookout(): Lookout {
   }
 
   return {
+    uncountedTurns: () => uncountedTurns,
     take(signal, { job, counting }) {
       const { torque: torqueNm, rotations: rotationCount, rpm } = signal.message;
       const turns = Math.max(0, rotationCount - (latest?.message.rotations ?? rotationCount));
       loaded = rpm > 0 && torqueNm >= Math.max(MIN_LOAD_NM, (job.targetTorqueNm ?? 0) * LOAD_SHARE);
       uncountedTurns = counting ? 0 : uncountedTurns + (loaded ? turns : 0);
       latest = signal;
+
+      // A pile that has broken through to no load no longer has the torque that it had.
+      freeTurns = loaded ? 0 : freeTurns + turns;
+      if (freeTurns > 1) recent.length = 0;
 
       // Idle readings are left out, so the goal still stands while the machine is at rest.
       if (loaded && signal.t - (recent.at(-1)?.reading.t ?? -Infinity) >= SLOT_MS / 2) {

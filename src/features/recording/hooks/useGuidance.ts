@@ -7,8 +7,7 @@ import { requiredContext } from "@/lib/requiredContext";
 import type { Guidance } from "../guidance/guidance";
 import type { Alert } from "../guidance/lookout";
 
-const [GuidanceProvider, useGuidance] = requiredContext<Guidance>("Guidance");
-export { GuidanceProvider };
+export const [GuidanceProvider, useGuidance] = requiredContext<Guidance>("Guidance");
 
 export function useGuidanceFor(job: Criteria | null | undefined): void {
   const guidance = useGuidance();

@@ -14,6 +14,7 @@ import { LIMITS } from "@/lib/limits";
 import { useServices } from "@/services/context";
 
 import type { NewPile } from "../drive/drive";
+import { useGuidance } from "./useGuidance";
 import { useRecorder } from "./useRecorder";
 
 type Entered = Pick<NewPile, "pileCode" | "plannedDepthM">;
@@ -28,6 +29,7 @@ export type NewPileForm = {
 export function useNewPile(jobId: string, piles: readonly ListedPile[]): NewPileForm {
   const wording = useWording();
   const recorder = useRecorder();
+  const guidance = useGuidance();
   const settings = useSettings();
   const { cues } = useServices();
   const latest = greatest(piles, ({ pile }) => pile.startedAt)?.pile;
@@ -54,7 +56,10 @@ export function useNewPile(jobId: string, piles: readonly ListedPile[]): NewPile
         (entered) => {
           // A second tap can arrive while the first is still being checked.
           if (recorder.store.getState().drive) return;
-          recorder.begin({ ...entered, jobId, depthStepM: depthStepM(settings) });
+          recorder.begin(
+            { ...entered, jobId, depthStepM: depthStepM(settings) },
+            guidance.missedTheStart(),
+          );
           next?.();
         },
         () => cues.vibrate("refused"),
