@@ -1,5 +1,5 @@
 import { flags } from "../flags";
-import { BEAT_MS } from "../simulator/pile";
+import { BEAT_MS, type SimulatedPile } from "../simulator/pile";
 import { createSimulator } from "../simulator/simulator";
 import { createTransmitter } from "../simulator/transmitter";
 import { clockControls } from "./clock";
@@ -28,12 +28,17 @@ function fastForward(ms: number): void {
 
 function driveWhileWanted(): void {
   let last = { atMs: performance.now(), wanted: false, recording: false };
+  let finished: SimulatedPile | undefined;
   setInterval(() => {
     // The app keeps the screen awake for a pile's whole life, and at no other time.
     const recording = phoneControls.isKeptAwake();
     const now = { atMs: performance.now(), wanted: farEnd.isWanted(), recording };
     const crewMovedOn = !recording && (last.recording || (last.wanted && !now.wanted));
+    if (last.recording && !recording) finished = simulator.record().pile;
     if (crewMovedOn) simulator.nextPile();
+    // Only a pile that is continued records without a preview before it.
+    if (recording && !last.wanted && finished)
+      simulator.carryOnFrom({ ...simulator.record(), pile: finished });
     if (now.wanted) {
       // Capped, so that a computer that slept does not replay the night.
       const elapsedMs = Math.min(now.atMs - last.atMs, 2000);

@@ -32,22 +32,13 @@ export function JobDetailScreen({ navigation, route }: ScreenProps<"JobDetail">)
       title={job.data.name}
       subtitle={[job.data.client, job.data.jobNumber].filter(Boolean).join(" · ")}
       actions={
-        <>
-          <Button
-            iconOnly
-            look="bare"
-            icon="trash-2"
-            label={t("jobs.delete")}
-            onPress={() => setDeleting(true)}
-          />
-          <Button
-            iconOnly
-            look="bare"
-            icon="edit-2"
-            label={t("jobs.edit")}
-            onPress={() => navigation.navigate("JobForm", { jobId })}
-          />
-        </>
+        <Button
+          iconOnly
+          look="bare"
+          icon="edit-2"
+          label={t("jobs.edit")}
+          onPress={() => navigation.navigate("JobForm", { jobId })}
+        />
       }
       footer={
         <View className="flex-row gap-3">
@@ -71,6 +62,16 @@ export function JobDetailScreen({ navigation, route }: ScreenProps<"JobDetail">)
         piles={piles.data}
         finishedId={finishedId}
         recordingRow={<RecordingRow onOpen={openRecording} />}
+        footer={
+          // Not in the title bar, where a second tap on Finish pile would land on it.
+          <Button
+            look="bare"
+            icon="trash-2"
+            className="my-4 self-center"
+            label={t("jobs.delete")}
+            onPress={() => setDeleting(true)}
+          />
+        }
         onOpen={({ id }) => navigation.navigate("PileDetail", { jobId, pileId: id })}
       />
       {deleting && (

@@ -106,7 +106,7 @@ async function recordWorstPile(page: Page) {
   await page.evaluate(async () => {
     const { query } = rig.storage;
     const codes =
-      "counterReset stoppedWithoutSignal signalGap sensorChanged resumed interrupted begunLate loadOutsideWindow unseenTurns unloadedTurns noStart readingsLost backedOut refusal continued depthEdited poorGps";
+      "counterReset stoppedWithoutSignal signalGap sensorChanged resumed interrupted begunLate loadOutsideWindow unseenTurns unloadedTurns noStart readingsLost backedOut depthJump refusal continued depthEdited poorGps";
     const summary = {
       maxTorqueNm: 200_000,
       finalTorqueNm: 198_000,

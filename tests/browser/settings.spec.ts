@@ -17,7 +17,7 @@ test("the company, logo, recipient and appearance are checked, applied and kept"
   await choose(page, "Appearance", "Night");
   await line("Company name").click();
   await fill(page, { "Company name": " Groundline Piling " });
-  await tap(page, "Save");
+  await page.keyboard.press("Enter");
   await line("Default recipient").click();
   await fill(page, { "Default recipient": "office@example" });
   await tap(page, "Save");

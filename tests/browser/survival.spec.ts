@@ -79,6 +79,7 @@ test("while writes fail a banner counts, Finish refuses, and nothing is lost onc
 
   await page.evaluate(() => rig.storage.failWrites(false));
   await expect(figure(page, "unsaved-banner")).toBeHidden();
+  await expect(shown(page, "The pile is not finished yet")).toBeHidden();
   expect(await storedReadings(page)).toBe(350);
 });
 

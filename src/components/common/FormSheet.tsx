@@ -15,7 +15,8 @@ type Props<Typed extends FieldValues, Values> = {
   form: UseFormReturn<Typed, unknown, Values>;
   onSave(values: Values): Promise<void>;
   onClose(): void;
-  children: ReactNode;
+  /** `save` is for a last field's return key. */
+  children(save: () => void): ReactNode;
 };
 
 /** A short form in a sheet. It closes once saved, and asks before it drops an edit. */
@@ -26,6 +27,7 @@ export function FormSheet<Typed extends FieldValues, Values>(
   const { t } = useWording();
   const [asking, setAsking] = useState(false);
   const saving = useMutation({ mutationFn: onSave, onSuccess: onClose });
+  const save = (): void => void form.handleSubmit((values) => saving.mutate(values))();
   const leave = form.formState.isDirty ? () => setAsking(true) : onClose;
 
   return (
@@ -41,14 +43,14 @@ export function FormSheet<Typed extends FieldValues, Values>(
               look="next"
               label={t("common.save")}
               busy={saving.isPending}
-              onPress={() => void form.handleSubmit((values) => saving.mutate(values))()}
+              onPress={save}
             />
           </>
         }
       >
         <View className="gap-4 py-2">
           {saving.isError && <WriteFault />}
-          {children}
+          {children(save)}
         </View>
       </Sheet>
       {asking && <DropEditsPrompt onKeep={() => setAsking(false)} onDrop={onClose} />}

@@ -3,9 +3,10 @@ import { sum } from "d3-array";
 import { GAP_MS } from "@/lib/limits";
 import { roundTo } from "@/lib/units";
 
+import type { DepthLog } from "./depthLog";
 import type { WeighedReading } from "./load";
 import { turnsSeenDespiteReset } from "./rotations";
-import type { Flag, FlagCode, PileEvent, PileRecord } from "./types";
+import type { DepthRow, Flag, FlagCode, PileEvent, PileRecord } from "./types";
 
 export const POOR_GPS_M = 50;
 /** Fewer uncounted turns than these only line up a bolt hole. */
@@ -19,6 +20,10 @@ export const castsDoubt = (flag: Flag): boolean => !REMARKS.includes(flag.code);
 /** Rounded, since a hundred steps of 0.02 do not add up to exactly 2. */
 const sumTurns = (entries: WeighedReading[], turnsOf: (entry: WeighedReading) => number): number =>
   roundTo(sum(entries, turnsOf), 6);
+
+/** Far beyond what any helix does, so that only a slip of the finger gets there. */
+const outrunsItsTurns = ({ fromM, toM, turns }: DepthRow): boolean =>
+  toM - fromM > 1.5 + 0.5 * turns;
 
 function silentMsInWindows(record: PileRecord, weighed: readonly WeighedReading[]): number {
   return sum(weighed, ({ reading: { t } }, index) => {
@@ -35,7 +40,7 @@ function silentMsInWindows(record: PileRecord, weighed: readonly WeighedReading[
 export function raiseFlags(
   record: PileRecord,
   weighed: readonly WeighedReading[],
-  backedOut: boolean,
+  { rows, backedOut }: DepthLog,
 ): Flag[] {
   const { pile, windows, events } = record;
   const flags: Flag[] = [];
@@ -61,6 +66,8 @@ export function raiseFlags(
   );
   const seenTurns = turnsSeenDespiteReset(windows);
   const silentMs = silentMsInWindows(record, weighed);
+  // The first row may have gone into a hole that was bored for it.
+  const jump = rows.slice(1).find(outrunsItsTurns);
   const accuracyM = pile.gpsAccuracyM ?? 0;
 
   raise("counterReset", seenTurns !== null, seenTurns ?? 0);
@@ -76,6 +83,7 @@ export function raiseFlags(
   raise("noStart", windows.length === 0);
   raise("readingsLost", pile.lostCount > 0, pile.lostCount);
   raise("backedOut", backedOut);
+  raise("depthJump", jump !== undefined, jump?.toM);
   raiseIfLogged("refusal");
   raiseIfLogged("continued");
   raiseIfLogged("depthEdited");

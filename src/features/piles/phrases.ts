@@ -28,9 +28,15 @@ export function determined({ t, formats }: Wording, quantity: Quantity, si: numb
   return si === null ? t("piles.notDetermined") : formats.withUnit(quantity, si);
 }
 
+const FLAG_QUANTITIES: Partial<Record<Flag["code"], Quantity>> = {
+  poorGps: "distance",
+  depthJump: "depth",
+};
+
 export function flagPhrase({ t, formats }: Wording, { code, amount = 0 }: Flag): string {
+  const quantity = FLAG_QUANTITIES[code];
   return t(`flags.${code}`, {
-    amount: code === "poorGps" ? formats.withUnit("distance", amount) : formats.number(amount, 1),
+    amount: quantity ? formats.withUnit(quantity, amount) : formats.number(amount, 1),
   });
 }
 

@@ -34,6 +34,6 @@ export function summarisePile(record: PileRecord, readings: readonly Reading[]):
     maxAngleDeg: max(working, (reading) => reading.angleDeg) ?? null,
     readingCount: readings.length,
     depthRows: log.rows,
-    flags: raiseFlags(record, weighed, log.backedOut),
+    flags: raiseFlags(record, weighed, log),
   };
 }

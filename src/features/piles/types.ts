@@ -37,6 +37,7 @@ export type FlagCode =
   | "noStart"
   | "readingsLost"
   | "backedOut"
+  | "depthJump"
   | "refusal"
   | "continued"
   | "depthEdited"

@@ -87,13 +87,13 @@ export const criteria = {
     en: "An advance under 85% of it per turn needs review. Mark the depth as you drive.",
     fr: "Une avance par tour inférieure à 85 % du pas est à vérifier. Marquez la profondeur en vissant.",
     pt: "Avanço por volta abaixo de 85% do passo exige revisão. Marque a profundidade ao instalar.",
-    de: "Ein Vortrieb unter 85 % davon je Umdrehung ist zu prüfen. Markieren Sie die Tiefe beim Eindrehen.",
+    de: "Ein Vorschub unter 85 % davon je Umdrehung ist zu prüfen. Markieren Sie die Tiefe beim Eindrehen.",
   },
   advance: {
     en: "Advance per turn",
     fr: "Avance par tour",
     pt: "Avanço por volta",
-    de: "Vortrieb je Umdrehung",
+    de: "Vorschub je Umdrehung",
   },
   kt: { en: "Kt", fr: "Kt", pt: "Kt", de: "Kt" },
   ktHint: {
@@ -150,7 +150,7 @@ export const criteria = {
     en: "The last stretch of depth, over which torque and advance are averaged.",
     fr: "Le dernier tronçon, sur lequel le couple et l’avance sont moyennés.",
     pt: "O último trecho, no qual se calcula a média de torque e avanço.",
-    de: "Das letzte Stück Tiefe, über das Drehmoment und Vortrieb gemittelt werden.",
+    de: "Das letzte Stück Tiefe, über das Drehmoment und Vorschub gemittelt werden.",
   },
   targetHint: {
     en: "The torque that each pile must end on.",

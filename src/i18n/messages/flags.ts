@@ -79,6 +79,12 @@ export const flags = {
     pt: "Estaca recuada: linhas mais profundas saíram do registro",
     de: "Zurückgedreht: tiefere Zeilen wurden aus dem Tiefenprotokoll entfernt",
   },
+  depthJump: {
+    en: "The depth jumps to {{amount}}, which is more than the turns can explain",
+    fr: "La profondeur passe à {{amount}}, plus que les tours ne l’expliquent",
+    pt: "A profundidade salta para {{amount}}, mais do que as voltas explicam",
+    de: "Die Tiefe springt auf {{amount}}, weiter als die Umdrehungen erklären",
+  },
   refusal: {
     en: "Refusal noted by the crew",
     fr: "Refus signalé par l’équipe",

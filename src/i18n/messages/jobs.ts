@@ -106,7 +106,7 @@ export const jobs = {
     pt: "Copiar dados de",
     de: "Angaben übernehmen von",
   },
-  copyNone: { en: "No job", fr: "Aucun", pt: "Nenhuma", de: "Keiner" },
+  copyNone: { en: "No job", fr: "Aucun", pt: "Nenhuma", de: "Keine" },
   name: { en: "Job name", fr: "Nom du chantier", pt: "Nome da obra", de: "Name der Baustelle" },
   nameRequired: {
     en: "Job name is required.",
@@ -118,7 +118,7 @@ export const jobs = {
     en: "Everything else is optional.",
     fr: "Tout le reste est facultatif.",
     pt: "Todo o resto é opcional.",
-    de: "Alle weiteren Angaben sind freiwillig.",
+    de: "Alle weiteren Angaben sind optional.",
   },
   client: { en: "Client", fr: "Client", pt: "Cliente", de: "Auftraggeber" },
   siteAddress: {

@@ -95,7 +95,7 @@ export const piles = {
     en: "Optional. With the depth, it gives the tip elevation.",
     fr: "Facultatif. Avec la profondeur, elle donne la cote de la pointe.",
     pt: "Opcional. Com a profundidade, dá a cota da ponta.",
-    de: "Freiwillig. Mit der Tiefe ergibt sie die Höhe der Pfahlspitze.",
+    de: "Optional. Mit der Tiefe ergibt sie die Höhe der Pfahlspitze.",
   },
   tipElevation: {
     en: "Tip elevation",

@@ -70,7 +70,7 @@ export const recording = {
     de: "Geben Sie eine Tiefe ein.",
   },
   extension: { en: "Extension", fr: "Rallonge", pt: "Extensão", de: "Verlängert" },
-  refusal: { en: "Refusal", fr: "Refus", pt: "Nega", de: "Stillstand" },
+  refusal: { en: "Refusal", fr: "Refus", pt: "Nega", de: "Sitzt fest" },
   undoNote: { en: "Remove", fr: "Retirer", pt: "Retirar", de: "Entfernen" },
   targetReached: {
     en: "Target reached",

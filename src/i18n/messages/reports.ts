@@ -72,7 +72,7 @@ export const reports = {
   noDepthLog: {
     en: "These piles have no depth log. It takes two depth marks.",
     fr: "Ces pieux n’ont pas de relevé par profondeur : il faut deux repères.",
-    pt: "Estas estacas não têm registro por profundidade: são precisas duas marcas.",
+    pt: "Estas estacas não têm registro por profundidade: são necessárias duas marcas.",
     de: "Diese Pfähle haben kein Tiefenprotokoll. Es braucht zwei Tiefenmarken.",
   },
   stillRecording: {

@@ -38,7 +38,7 @@ export const result = {
     en: "Advance under 85% of the pitch",
     fr: "Avance inférieure à 85 % du pas",
     pt: "Avanço abaixo de 85% do passo",
-    de: "Vortrieb unter 85 % der Ganghöhe",
+    de: "Vorschub unter 85 % der Ganghöhe",
   },
   missing: {
     en: "{{figure}}: not determined",
@@ -65,9 +65,9 @@ export const result = {
     pt: "Exigido: {{value}}",
     de: "Gefordert: {{value}}",
   },
-  met: { en: "Met", fr: "Atteint", pt: "Atende", de: "Erfüllt" },
-  notMet: { en: "Not met", fr: "Non atteint", pt: "Não atende", de: "Nicht erfüllt" },
-  open: { en: "Open", fr: "En suspens", pt: "Pendente", de: "Offen" },
+  met: { en: "Met", fr: "Respecté", pt: "Atende", de: "Erfüllt" },
+  notMet: { en: "Not met", fr: "Non respecté", pt: "Não atende", de: "Nicht erfüllt" },
+  open: { en: "Not checked", fr: "Non vérifié", pt: "Não verificado", de: "Nicht geprüft" },
   flagCount_one: {
     en: "{{count}} flag",
     fr: "{{count}} réserve",

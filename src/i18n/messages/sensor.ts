@@ -10,7 +10,7 @@ export const sensor = {
   hub: { en: "Hub", fr: "Hub", pt: "Hub", de: "Hub" },
   spool: { en: "Spool", fr: "Spool", pt: "Spool", de: "Spool" },
   disconnected: { en: "Disconnected", fr: "Déconnecté", pt: "Desconectado", de: "Getrennt" },
-  connecting: { en: "Connecting", fr: "Connexion", pt: "Conectando", de: "Verbinden" },
+  connecting: { en: "Connecting", fr: "Connexion", pt: "Conectando", de: "Verbindet" },
   connected: { en: "Connected", fr: "Connecté", pt: "Conectado", de: "Verbunden" },
   invalid: {
     en: "No valid readings",

@@ -37,3 +37,14 @@ test("feet that are typed without signal correct no earlier mark, and get no tor
   expect(logOf(done).map(([, , torque]) => torque)).toEqual([5200, 5200, null, null]);
   expect(done.summary.finalTorqueNm).toBeNull();
 });
+
+test.each([
+  [6, []],
+  [60, [{ code: "depthJump", amount: ft(60) }]],
+])("%i ft typed four turns after 5 ft raises %j", async (feet, flags) => {
+  const site = await startedPile();
+  site.driveFeet(5200, 5200, 5200, 5200, 5200);
+  site.turn(4, 5200);
+  site.type(ft(feet));
+  expect((await site.finish()).summary.flags).toEqual(flags);
+});

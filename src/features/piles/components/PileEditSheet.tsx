@@ -37,23 +37,27 @@ export function PileEditSheet({ record, siblings, onClose }: Props): ReactElemen
       onSave={(edit) => editPile(db, record, edit, clock.wallMs())}
       onClose={onClose}
     >
-      <Field
-        control={control}
-        name="pileCode"
-        label={t("piles.code")}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
-      <Field control={control} name="depthM" label={t("piles.depth")} quantity="depth" />
-      <Field
-        control={control}
-        name="groundElevationM"
-        label={t("piles.groundElevation")}
-        hint={t("piles.groundElevationHint")}
-        quantity="depth"
-        signed
-      />
-      <Field control={control} name="notes" label={t("jobs.notes")} multiline />
+      {() => (
+        <>
+          <Field
+            control={control}
+            name="pileCode"
+            label={t("piles.code")}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+          <Field control={control} name="depthM" label={t("piles.depth")} quantity="depth" />
+          <Field
+            control={control}
+            name="groundElevationM"
+            label={t("piles.groundElevation")}
+            hint={t("piles.groundElevationHint")}
+            quantity="depth"
+            signed
+          />
+          <Field control={control} name="notes" label={t("jobs.notes")} multiline />
+        </>
+      )}
     </FormSheet>
   );
 }

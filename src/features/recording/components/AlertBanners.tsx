@@ -9,7 +9,7 @@ import { alertPhrase } from "../guidance/alertPhrase";
 import type { Alert } from "../guidance/lookout";
 import { useAlerts } from "../hooks/useGuidance";
 
-const ALERT_TONES: Record<Alert, Tone> = {
+export const ALERT_TONES: Record<Alert, Tone> = {
   overRating: "fault",
   nearRating: "caution",
   notCounting: "caution",

@@ -54,6 +54,7 @@ export function DepthKeypadSheet({
     >
       <View className="gap-2">
         <Input
+          autoFocus
           aria-label={t("piles.depth")}
           // Our own keys stand in for the phone's, which are too small for a glove.
           showSoftInputOnFocus={false}

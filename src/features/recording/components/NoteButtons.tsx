@@ -11,6 +11,8 @@ import { useRecorder, useRecording } from "../hooks/useRecorder";
 
 /** How long a note can be taken back, should a glove have made it by accident. */
 const UNDO_MS = 10_000;
+/** Remove can come up under the finger, where the second of two taps would hit it. */
+const SETTLE_MS = 500;
 
 export function NoteButtons(): ReactElement {
   const wording = useWording();
@@ -20,6 +22,7 @@ export function NoteButtons(): ReactElement {
     const last = drive?.record.events.at(-1);
     return last && isNote(last) && beatT - last.t < UNDO_MS ? last : null;
   });
+  const isSettling = useRecording(({ beatT }) => fresh !== null && beatT - fresh.t < SETTLE_MS);
 
   return (
     <>
@@ -33,6 +36,7 @@ export function NoteButtons(): ReactElement {
             <Button
               className="min-h-12"
               label={t("recording.undoNote")}
+              disabled={isSettling}
               onPress={() => press({ kind: "undoNote" })}
             />
           }

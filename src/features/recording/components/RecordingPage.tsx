@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { PageDock } from "@/components/common/Page";
@@ -34,6 +34,11 @@ export function RecordingPage({ job, piles, onOpenDevice, onClosed }: Props): Re
   const finishing = useMutation({
     mutationFn: () => recorder.finish().then(() => onClosed(pileId)),
   });
+  const { reset: forgetFailure } = finishing;
+  const writesWork = useRecording((state) => state.unsavedCount === null);
+  useEffect(() => {
+    if (writesWork) forgetFailure();
+  }, [writesWork, forgetFailure]);
 
   const actions = code !== undefined && (
     <View className="flex-row gap-1 pr-3">

@@ -4,6 +4,7 @@ import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/ui/button";
 import { flagPhrase } from "@/features/piles/phrases";
 import { turnsSeenDespiteReset } from "@/features/piles/rotations";
+import { useSensorState } from "@/features/sensor/hooks/useSensor";
 import { useWording } from "@/i18n/wording";
 
 import { useRecorder, useRecording } from "../hooks/useRecorder";
@@ -14,6 +15,7 @@ export function SensorBanners(): ReactElement {
   const { t } = wording;
   const { press } = useRecorder();
   const stranger = useRecording(({ drive }) => drive?.stranger);
+  const isAnswering = useSensorState((state) => state.status === "connected");
   const ownSerial = useRecording(({ drive }) => drive?.record.pile.deviceSerial ?? "");
   const seenTurns = useRecording(
     ({ drive }) => drive && turnsSeenDespiteReset(drive.record.windows, drive.last?.count),
@@ -21,7 +23,7 @@ export function SensorBanners(): ReactElement {
 
   return (
     <>
-      {stranger && (
+      {stranger && isAnswering && (
         <Banner
           tone="fault"
           title={t("recording.stranger", { serial: stranger.serial })}

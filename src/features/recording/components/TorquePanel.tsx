@@ -3,11 +3,14 @@ import { View } from "react-native";
 
 import { HeroFigure } from "@/components/common/HeroFigure";
 import { Panel } from "@/components/common/Panel";
+import { TONES } from "@/components/common/tones";
 import { Text } from "@/components/ui/text";
 import type { Criteria } from "@/features/jobs/types";
 import { useWording } from "@/i18n/wording";
 
+import { useAlerts } from "../hooks/useGuidance";
 import { useLiveValue, useRecording } from "../hooks/useRecorder";
+import { ALERT_TONES } from "./AlertBanners";
 import { TorqueGauge } from "./TorqueGauge";
 
 function LiveTorque({ size }: { size: number }): ReactElement {
@@ -33,8 +36,10 @@ function MaxTorque(): ReactElement | null {
 
 export function TorquePanel({ job, size }: { job: Criteria; size: number }): ReactElement {
   const { t } = useWording();
+  // The panel is always in view, so it takes the colour of the gravest alert.
+  const [alert] = useAlerts();
   return (
-    <Panel className="py-2.5">
+    <Panel className={`py-2.5 ${alert ? TONES[ALERT_TONES[alert]].box : ""}`}>
       <View className="min-h-[21px] flex-row items-center justify-between">
         <Text variant="stencil">{t("piles.torque")}</Text>
         <MaxTorque />

@@ -23,22 +23,27 @@ function AddressSheet({ onClose }: { onClose(): void }): ReactElement {
 
   return (
     <FormSheet title={t("sensor.address")} form={form} onSave={change} onClose={onClose}>
-      <Field
-        control={form.control}
-        name="sensorHost"
-        label={t("sensor.host")}
-        hint={t("sensor.addressHint", { value: DEFAULT_SENSOR_ADDRESS.host })}
-        keyboardType="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      <Field
-        control={form.control}
-        name="sensorPort"
-        label={t("sensor.port")}
-        hint={t("sensor.addressHint", { value: String(DEFAULT_SENSOR_ADDRESS.port) })}
-        keyboardType="number-pad"
-      />
+      {(save) => (
+        <>
+          <Field
+            control={form.control}
+            name="sensorHost"
+            label={t("sensor.host")}
+            hint={t("sensor.addressHint", { value: DEFAULT_SENSOR_ADDRESS.host })}
+            keyboardType="url"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+          <Field
+            control={form.control}
+            name="sensorPort"
+            label={t("sensor.port")}
+            hint={t("sensor.addressHint", { value: String(DEFAULT_SENSOR_ADDRESS.port) })}
+            keyboardType="number-pad"
+            onSubmitEditing={save}
+          />
+        </>
+      )}
     </FormSheet>
   );
 }

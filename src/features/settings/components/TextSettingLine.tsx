@@ -37,7 +37,9 @@ function TextSettingSheet({
       onSave={({ text }) => change({ [setting]: text })}
       onClose={onClose}
     >
-      <Field autoFocus control={form.control} name="text" {...field} />
+      {(save) => (
+        <Field autoFocus control={form.control} name="text" onSubmitEditing={save} {...field} />
+      )}
     </FormSheet>
   );
 }
