@@ -1,3 +1,4 @@
+const { availableParallelism } = require("node:os");
 const tsx = require("tsx/cjs/api");
 
 const config = require("../metro.config");
@@ -5,6 +6,8 @@ const config = require("../metro.config");
 module.exports = {
   ...config,
   projectRoot: __dirname,
+  // By itself Metro leaves one of two cores idle.
+  maxWorkers: Math.min(availableParallelism(), 8),
   // In a browser, expo-sqlite is WebAssembly.
   resolver: { ...config.resolver, assetExts: [...config.resolver.assetExts, "wasm"] },
   server: {
