@@ -11,6 +11,7 @@ import { DeleteJobPrompt } from "@/features/recording/components/DeleteJobPrompt
 import { RecordingRow } from "@/features/recording/components/RecordingRow";
 import { useRecording } from "@/features/recording/hooks/useRecorder";
 import { useWording } from "@/i18n/wording";
+import { useSettled } from "@/lib/useSettled";
 
 import type { ScreenProps } from "./routes";
 
@@ -21,6 +22,8 @@ export function JobDetailScreen({ navigation, route }: ScreenProps<"JobDetail">)
   const piles = usePiles(jobId);
   const recordingJobId = useRecording(({ drive }) => drive?.record.pile.jobId);
   const [deleting, setDeleting] = useState(false);
+  // Delete job lies where Finish pile was.
+  const isSettled = useSettled(finishedId);
   if (!job.data || !piles.data) return <AwaitingPage queries={[job, piles]} />;
 
   // One pile records at a time, so while one does, the way to a new pile leads to it.
@@ -32,13 +35,23 @@ export function JobDetailScreen({ navigation, route }: ScreenProps<"JobDetail">)
       title={job.data.name}
       subtitle={[job.data.client, job.data.jobNumber].filter(Boolean).join(" · ")}
       actions={
-        <Button
-          iconOnly
-          look="bare"
-          icon="edit-2"
-          label={t("jobs.edit")}
-          onPress={() => navigation.navigate("JobForm", { jobId })}
-        />
+        <>
+          <Button
+            iconOnly
+            look="bare"
+            icon="trash-2"
+            label={t("jobs.delete")}
+            disabled={!isSettled}
+            onPress={() => setDeleting(true)}
+          />
+          <Button
+            iconOnly
+            look="bare"
+            icon="edit-2"
+            label={t("jobs.edit")}
+            onPress={() => navigation.navigate("JobForm", { jobId })}
+          />
+        </>
       }
       footer={
         <View className="flex-row gap-3">
@@ -62,16 +75,6 @@ export function JobDetailScreen({ navigation, route }: ScreenProps<"JobDetail">)
         piles={piles.data}
         finishedId={finishedId}
         recordingRow={<RecordingRow onOpen={openRecording} />}
-        footer={
-          // Not in the title bar, where a second tap on Finish pile would land on it.
-          <Button
-            look="bare"
-            icon="trash-2"
-            className="my-4 self-center"
-            label={t("jobs.delete")}
-            onPress={() => setDeleting(true)}
-          />
-        }
         onOpen={({ id }) => navigation.navigate("PileDetail", { jobId, pileId: id })}
       />
       {deleting && (

@@ -84,7 +84,9 @@ export function Sheet({
                     </Text>
                   </Dialog.Title>
                   <Dialog.Description asChild>
-                    <Text variant="readout">{aside}</Text>
+                    <Text variant="readout" className="text-xs">
+                      {aside}
+                    </Text>
                   </Dialog.Description>
                 </View>
                 <ScrollView

@@ -23,18 +23,10 @@ type Props = {
   finishedId?: string;
   /** The row of the pile that is recording, whose figures are live. */
   recordingRow: ReactElement;
-  footer: ReactElement;
   onOpen(pile: Pile): void;
 };
 
-export function PileList({
-  job,
-  piles,
-  finishedId,
-  recordingRow,
-  footer,
-  onOpen,
-}: Props): ReactElement {
+export function PileList({ job, piles, finishedId, recordingRow, onOpen }: Props): ReactElement {
   const { t } = useWording();
   const rows = piles.map(({ pile, summary }) => ({
     pile,
@@ -71,7 +63,6 @@ export function PileList({
           {rows.length > 0 && <GroupTitle text={t("piles.title")} className="pb-0 pt-4" />}
         </>
       }
-      ListFooterComponent={footer}
       ListEmptyComponent={
         <Placard picture={<PileSketch />} title={t("piles.none")} hint={t("piles.noneHint")} />
       }

@@ -71,11 +71,13 @@ export function LinkStrip({ onOpenDevice }: { onOpenDevice(): void }): ReactElem
   const isFault = LINK_LOOKS[status].tone === "fault";
 
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+    <View
+      className={`flex-row items-center justify-between gap-x-2 ${isRecording ? "" : "flex-wrap"}`}
+    >
       <Pressable
         role="button"
         accessibilityHint={t("sensor.title")}
-        className={`min-h-12 justify-center active:opacity-60 ${isFault ? "w-full pb-2" : ""}`}
+        className={`min-h-12 shrink justify-center active:opacity-60 ${isFault ? "w-full pb-2" : ""}`}
         onPress={onOpenDevice}
       >
         {isFault ? (

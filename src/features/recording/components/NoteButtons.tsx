@@ -6,13 +6,12 @@ import { Button } from "@/components/ui/button";
 import { NOTE_KINDS } from "@/db/schema";
 import { eventPhrase, isNote } from "@/features/piles/phrases";
 import { useWording } from "@/i18n/wording";
+import { useSettled } from "@/lib/useSettled";
 
 import { useRecorder, useRecording } from "../hooks/useRecorder";
 
 /** How long a note can be taken back, should a glove have made it by accident. */
 const UNDO_MS = 10_000;
-/** Remove can come up under the finger, where the second of two taps would hit it. */
-const SETTLE_MS = 500;
 
 export function NoteButtons(): ReactElement {
   const wording = useWording();
@@ -22,7 +21,7 @@ export function NoteButtons(): ReactElement {
     const last = drive?.record.events.at(-1);
     return last && isNote(last) && beatT - last.t < UNDO_MS ? last : null;
   });
-  const isSettling = useRecording(({ beatT }) => fresh !== null && beatT - fresh.t < SETTLE_MS);
+  const isSettled = useSettled(fresh);
 
   return (
     <>
@@ -36,7 +35,7 @@ export function NoteButtons(): ReactElement {
             <Button
               className="min-h-12"
               label={t("recording.undoNote")}
-              disabled={isSettling}
+              disabled={!isSettled}
               onPress={() => press({ kind: "undoNote" })}
             />
           }
