@@ -1,10 +1,11 @@
-import type { ReactElement } from "react";
+import { useDeferredValue, useMemo, type ReactElement } from "react";
 
 import { Panel } from "@/components/common/Panel";
 import { TableLine } from "@/components/common/TableLine";
 import type { Criteria } from "@/features/jobs/types";
 import { DepthChartPanel, TimeChartPanel } from "@/features/piles/components/PileCharts";
 import { depthCells, depthColumns } from "@/features/piles/tables";
+import type { DepthRow, PileRecord } from "@/features/piles/types";
 import { useWording } from "@/i18n/wording";
 
 import { useRecorder, useRecording } from "../hooks/useRecorder";
@@ -33,27 +34,38 @@ export function LiveTimeChart({
   );
 }
 
-export function LiveDepthChart({ job }: { job: Criteria }): ReactElement | null {
+/** Deferred, so that a press is painted before the log is drawn again. Null while there is no log. */
+function useDepthLog(): { record: PileRecord; rows: readonly DepthRow[] } | null {
   const recorder = useRecorder();
-  const record = useRecording(({ drive }) => drive?.record);
-  const rows = recorder.depthRows();
-  if (!record || rows.length === 0) return null;
-  return <DepthChartPanel className="min-h-28 grow" job={job} record={record} rows={rows} />;
+  const record = useDeferredValue(useRecording(({ drive }) => drive?.record));
+  return useMemo(() => {
+    const rows = recorder.depthRows();
+    return record && rows.length > 0 ? { record, rows } : null;
+  }, [recorder, record]);
+}
+
+export function LiveDepthChart({ job }: { job: Criteria }): ReactElement | null {
+  const log = useDepthLog();
+  return useMemo(
+    () => log && <DepthChartPanel className="min-h-28 grow" job={job} {...log} />,
+    [job, log],
+  );
 }
 
 export function LatestDepthRows({ count }: { count: number }): ReactElement | null {
   const wording = useWording();
-  const recorder = useRecorder();
-  const record = useRecording(({ drive }) => drive?.record);
-  const rows = recorder.depthRows().slice(-count).reverse();
-  const columns = depthColumns(wording);
-  if (!record || rows.length === 0) return null;
-  return (
-    <Panel className="overflow-hidden p-0">
-      <TableLine columns={columns} />
-      {rows.map((row) => (
-        <TableLine key={row.toM} columns={columns} cells={depthCells(wording, row)} />
-      ))}
-    </Panel>
-  );
+  const log = useDepthLog();
+  return useMemo(() => {
+    if (!log) return null;
+    const columns = depthColumns(wording);
+    const latest = log.rows.slice(-count).reverse();
+    return (
+      <Panel className="overflow-hidden p-0">
+        <TableLine columns={columns} />
+        {latest.map((row) => (
+          <TableLine key={row.toM} columns={columns} cells={depthCells(wording, row)} />
+        ))}
+      </Panel>
+    );
+  }, [wording, log, count]);
 }
