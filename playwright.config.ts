@@ -21,7 +21,15 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: "en-US",
     timezoneId: "America/Toronto",
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      // A page lives for seconds, in which an emulated GPU and an optimising compiler only cost time.
+      args: [
+        "--disable-gpu",
+        "--disable-software-rasterizer",
+        "--js-flags=--max-optimized-bytecode-size=0",
+      ],
+    },
     screenshot: "only-on-failure",
   },
   webServer: {
