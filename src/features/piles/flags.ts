@@ -64,6 +64,10 @@ export function raiseFlags(
     afterLoad.filter(inWindow),
     (entry) => entry.turns - entry.loadedTurns,
   );
+  // However short, load that was never counted after a break may be another pile's.
+  const lastBreak = weighed.findLastIndex((entry, at) => entry.followsBreak && at <= lastLoaded);
+  const endsUncounted =
+    lastBreak >= 0 && !weighed.slice(lastBreak).some((entry) => entry.loaded && inWindow(entry));
   const seenTurns = turnsSeenDespiteReset(windows);
   const silentMs = silentMsInWindows(record, weighed);
   // The first row may have gone into a hole that was bored for it.
@@ -77,7 +81,7 @@ export function raiseFlags(
   raiseIfLogged("resumed");
   raiseIfLogged("interrupted");
   raiseIfLogged("begunLate");
-  raise("loadOutsideWindow", outsideTurns >= DOUBTFUL_TURNS, outsideTurns);
+  raise("loadOutsideWindow", outsideTurns >= DOUBTFUL_TURNS || endsUncounted, outsideTurns);
   raise("unseenTurns", unseenTurns >= DOUBTFUL_TURNS, unseenTurns);
   raise("unloadedTurns", unloadedTurns > 1, unloadedTurns);
   raise("noStart", windows.length === 0);

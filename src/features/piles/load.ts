@@ -19,6 +19,8 @@ export type WeighedReading = {
   loadedTurns: number;
   /** Turns that a gap hid, with no load on either side to say what they were. */
   unseenTurns: number;
+  /** The first reading after a change of sensor or a break in the recording. */
+  followsBreak: boolean;
 };
 
 const isTurning = (reading: Reading): boolean => reading.rpm > 0 && reading.torqueNm > 0;
@@ -35,7 +37,8 @@ export function weighReadings(record: PileRecord, readings: readonly Reading[]):
   );
 
   return readings.map((reading, index) => {
-    const before = breaks.has(reading.seq) ? undefined : readings[index - 1];
+    const followsBreak = breaks.has(reading.seq);
+    const before = followsBreak ? undefined : readings[index - 1];
     const fromCount =
       before?.rotationCount ?? record.windows[reading.windowIndex ?? -1]?.startCount ?? Infinity;
     const turns = Math.max(0, reading.rotationCount - fromCount);
@@ -43,7 +46,8 @@ export function weighReadings(record: PileRecord, readings: readonly Reading[]):
     const endsGap = before !== undefined && reading.t - before.t >= GAP_MS;
     // Leaving out turns that a gap hid would overstate the advance per turn.
     const loadedTurns = loaded || (endsGap && isLoaded(before)) ? turns : 0;
-    return { reading, loaded, turns, loadedTurns, unseenTurns: endsGap ? turns - loadedTurns : 0 };
+    const unseenTurns = endsGap ? turns - loadedTurns : 0;
+    return { reading, loaded, turns, loadedTurns, unseenTurns, followsBreak };
   });
 }
 

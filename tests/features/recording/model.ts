@@ -150,12 +150,14 @@ export function expectedFlags({ rows, windows, events, fresh }: ModelPile) {
     const inside = rows.map((row) => row.t).filter((t) => t > from && t < to);
     return pairs([from, ...inside, to]).some(([before, after]) => after - before >= 3000);
   };
+  const hasOnlyUncountedLoad = (from: number) =>
+    from <= lastLoaded && rows.slice(from).every((row) => !isLoaded(row) || row.window === null);
   const steps = windows.flatMap(({ counts }) => pairs(counts, (from, to) => to - from));
   const flags = [
     steps.some((step) => step < 0) && `counterReset ${sum(steps, (step) => Math.max(0, step))}`,
     windows.some(hasGap) && "signalGap",
     windows.length === 0 && "noStart",
-    outside >= 2 && "loadOutsideWindow",
+    (outside >= 2 || fresh.some(hasOnlyUncountedLoad)) && "loadOutsideWindow",
     unseen >= 2 && "unseenTurns",
     free > 1 && "unloadedTurns",
     ...new Set(events.filter((event) => event !== "turnsLeftOut")),

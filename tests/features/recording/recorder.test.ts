@@ -156,6 +156,14 @@ describe("a pile continued after Finish", () => {
     expect(site.handset.count("piles")).toBe(1);
   });
 
+  test("needs review when its final torque comes from a moment of load without START", async () => {
+    const site = await continued(({ device }) => void (device.rotations = 300));
+    site.turn(0.4, 5500);
+    const done = await site.finish();
+    expect(flagsOf(done)).toEqual(["loadOutsideWindow", "continued"]);
+    expect(assess(done, { targetTorqueNm: ftlbf(5000) }).verdict).toBe("review");
+  });
+
   test("keeps its final torque through a half-second nudge", async () => {
     const site = await continued();
     site.turn(0.1, 9000);
