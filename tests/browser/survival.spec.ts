@@ -118,9 +118,11 @@ test("a render error does not stop the recording", async ({ page, allowConsole }
   const mend = await page.evaluateHandle(() => {
     const { clock } = rig.services;
     const { timeZone } = clock;
-    clock.timeZone = () => {
+    const broken = () => {
       throw new Error("no time zone");
     };
+    // It breaks with the tap and no sooner, since the Jobs list also asks for the zone when it redraws.
+    addEventListener("click", () => (clock.timeZone = broken), { capture: true, once: true });
     return () => void (clock.timeZone = timeZone);
   });
   await tap(page, "New job");
