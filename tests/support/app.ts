@@ -44,6 +44,7 @@ export async function openApp(newLink: () => DeviceLink, address: SensorAddress)
     type: (depthM: number) => app.recorder.press({ kind: "typeDepth", depthM }),
     note: (note: NoteKind) => app.recorder.press({ kind: "note", note }),
     rows: () => settle().then(() => allReadings(app.db, app.pileId)),
+    liveRows: () => settle().then(() => app.state().depthLog.rows),
     stored: () => settle().then(async () => (await findRecord(app.db, app.pileId))!),
     completed: async () => (await findCompletedPile(app.db, app.pileId))!,
     finish: () => app.recorder.finish().then(app.completed),

@@ -13,12 +13,13 @@ import {
   findCompletedPile,
   saveCompletedRecord,
 } from "@/features/piles/repositories/recordRepository";
-import type { CompletedPile, DepthRow, PileRecord, Reading } from "@/features/piles/types";
+import type { CompletedPile, PileRecord, Reading } from "@/features/piles/types";
 import { oneAtATime } from "@/lib/oneAtATime";
 
 import { blankRecord, type Drive, type NewPile } from "./drive/drive";
 import { cutOffRecord, finishedRecord } from "./drive/endings";
 import type { Press } from "./drive/step";
+import { NO_DEPTH_LOG } from "./liveDepthLog";
 import { openSession, type Opening, type Session } from "./session";
 import type { RecorderParts, RecorderState } from "./types";
 
@@ -41,7 +42,6 @@ export type Recorder = {
   /** Reopens a pile that was finished too soon. */
   continuePile(pileId: string): Promise<void>;
   traceColumns(): readonly TraceColumn[];
-  depthRows(): readonly DepthRow[];
 };
 
 /** Made once, outside React, so that a recording outlives its screen and any render error. */
@@ -51,6 +51,7 @@ export function createRecorder(parts: RecorderParts): Recorder {
   const store = createStore<RecorderState>(() => ({
     drive: null,
     beatT: 0,
+    depthLog: NO_DEPTH_LOG,
     unsavedCount: null,
     locationUnavailable: false,
     stranded: null,
@@ -130,9 +131,10 @@ export function createRecorder(parts: RecorderParts): Recorder {
     },
     flush: async () => session?.queue.flush() ?? true,
     finish: () =>
-      end(async ({ queue, readings }, drive, now) => {
+      end(async ({ queue }, drive, now) => {
         if (!(await queue.flush())) throw new Error("Some readings are not saved yet.");
-        await complete(drive.record, finishedRecord(drive, now), readings());
+        const readings = await allReadings(db, drive.record.pile.id);
+        await complete(drive.record, finishedRecord(drive, now), readings);
       }),
     discard: () =>
       end(({ queue }, { record }) => {
@@ -164,9 +166,5 @@ export function createRecorder(parts: RecorderParts): Recorder {
       open({ record: finished, readings, reopenedAs: "continued" }, finished);
     },
     traceColumns: () => session?.trace.columns ?? [],
-    depthRows() {
-      const record = store.getState().drive?.record;
-      return record && session ? session.depthRows(record) : [];
-    },
   };
 }

@@ -2,14 +2,14 @@ import type { StoreApi } from "zustand/vanilla";
 
 import { emptyTrace, extendTrace, type Trace } from "@/features/charts/trace";
 import { latestTime, withPile } from "@/features/piles/record";
-import type { DepthRow, PileRecord, Reading } from "@/features/piles/types";
+import { allReadings, seqAt } from "@/features/piles/repositories/readingRepository";
+import type { PileRecord, Reading } from "@/features/piles/types";
 import type { Signal } from "@/features/sensor/types";
 
 import { driveFrom, logEvent, type Drive } from "./drive/drive";
 import { follow } from "./drive/signals";
 import { step, type DriveInput } from "./drive/step";
-import { liveDepthLog } from "./liveDepthLog";
-import { packReadings } from "./packedReadings";
+import { logDepthLive, NO_DEPTH_LOG } from "./liveDepthLog";
 import { locatePile } from "./pileLocation";
 import type { RecorderParts, RecorderState } from "./types";
 import { createWriteQueue, UNSAVED_LIMIT, type WriteQueue } from "./writeQueue";
@@ -27,8 +27,6 @@ export type Opening = {
 export type Session = {
   queue: WriteQueue;
   trace: Trace;
-  readings(): Reading[];
-  depthRows(record: PileRecord): DepthRow[];
   /** Gives whether the input changed anything. */
   apply(input: DriveInput): boolean;
   /** Stops recording once `ending` is stored. If it fails, recording goes on with nothing missed. */
@@ -57,13 +55,9 @@ export function openSession(
     arrivedAt: Math.round(signal.arrivedAt + offsetMs),
   });
 
-  const packed = packReadings();
   const trace = emptyTrace();
-  function keep(row: Reading): void {
-    packed.put(row);
-    extendTrace(trace, row.t, row.torqueNm, row.peakTorqueNm);
-  }
-  opening.readings.forEach(keep);
+  const plot = (row: Reading): void => extendTrace(trace, row.t, row.torqueNm, row.peakTorqueNm);
+  opening.readings.forEach(plot);
 
   const queue = createWriteQueue({
     db,
@@ -71,6 +65,17 @@ export function openSession(
     stored: reopenedAs ? record : null,
     onAttempt: () => store.setState({ unsavedCount: queue.unsavedCount() }),
     onFirstCommit: () => void parts.onPilesChanged(),
+  });
+
+  const depthLogger = logDepthLive({
+    async readingsSince(t) {
+      await queue.flush();
+      // Taken before the read, so that a row which is committed meanwhile is in one of the two.
+      const unsaved = queue.unsavedRows();
+      const stored = await allReadings(db, record.pile.id, await seqAt(db, record.pile.id, t));
+      return [...stored.filter(({ seq }) => seq < (unsaved[0]?.seq ?? Infinity)), ...unsaved];
+    },
+    onLog: (depthLog) => store.setState({ depthLog }),
   });
 
   function apply(input: DriveInput, at: number = now()): boolean {
@@ -83,22 +88,13 @@ export function openSession(
     if (drive === before) return false;
 
     const row = drive.slot !== before.slot ? (drive.slot?.row ?? null) : null;
-    if (row) keep(row);
+    if (row) plot(row);
     if (row || drive.record !== before.record) queue.push(drive.record, row);
-    if (input.kind === "leaveOutBreak" && before.breakTurns) rewindow(before.breakTurns.readingSeq);
+    if (input.kind !== "signal") depthLogger.follow(drive);
     store.setState({ drive, unsavedCount: queue.unsavedCount() });
     // Android freezes timers behind a dialog while data keeps coming, so the data drives the writes.
     queue.flushIfDue();
     return true;
-  }
-
-  /** Rows stored while the crew was being asked now lie in the window after the break. */
-  function rewindow(fromSeq: number): void {
-    for (const row of packed.unpack(fromSeq)) {
-      const moved = { ...row, windowIndex: drive.record.windows.length - 1 };
-      packed.put(moved);
-      queue.push(drive.record, moved);
-    }
   }
 
   const { latest, status } = sensor.store.getState();
@@ -106,12 +102,20 @@ export function openSession(
   // The reading in the preview is not stored, but it is the baseline of an immediate START.
   else if (latest && status === "connected") drive = follow(drive, onPileClock(latest));
   queue.push(drive.record, null);
-  store.setState({ drive, beatT: now(), stranded: null, locationUnavailable: false });
+  store.setState({
+    drive,
+    beatT: now(),
+    depthLog: NO_DEPTH_LOG,
+    stranded: null,
+    locationUnavailable: false,
+  });
+  depthLogger.follow(drive);
 
   sensor.timeFromNow();
   phone.keepAwake(true);
   const stops = [
     () => phone.keepAwake(false),
+    depthLogger.stop,
     sensor.onSignal((signal) => {
       const hasRoom = (queue.unsavedCount() ?? 0) < UNSAVED_LIMIT;
       apply({ kind: "signal", signal: onPileClock(signal), hasRoom });
@@ -137,8 +141,6 @@ export function openSession(
   return {
     queue,
     trace,
-    readings: packed.unpack,
-    depthRows: liveDepthLog(packed),
     apply,
     async end(ending) {
       const waiting: [DriveInput, number][] = (held = []);

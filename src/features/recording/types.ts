@@ -4,12 +4,14 @@ import type { Sensor } from "@/features/sensor/sensor";
 import type { Phone, Services } from "@/services/types";
 
 import type { Drive } from "./drive/drive";
+import type { LiveDepthLog } from "./liveDepthLog";
 
 export type RecorderState = {
   /** The pile being recorded. It changes with every message, so components select from it. */
   drive: Drive | null;
   /** The pile's clock, moved on a few times a second. It paces the chart. */
   beatT: number;
+  depthLog: LiveDepthLog;
   /** Readings that wait behind a failed write; null while writes work. */
   unsavedCount: number | null;
   locationUnavailable: boolean;

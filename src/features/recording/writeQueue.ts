@@ -1,6 +1,6 @@
 import type { Database } from "@/db/database";
 import { touchJob } from "@/features/jobs/repositories/jobRepository";
-import { saveReadings } from "@/features/piles/repositories/readingRepository";
+import { moveToNextWindow, saveReadings } from "@/features/piles/repositories/readingRepository";
 import { saveRecord } from "@/features/piles/repositories/recordRepository";
 import type { PileRecord, Reading } from "@/features/piles/types";
 import { SLOT_MS } from "@/lib/limits";
@@ -15,6 +15,10 @@ const ENTRIES_PER_COMMIT = 2000;
 /** The record as it stood after the row, so that any commit leaves a consistent pile. */
 type Entry = { row: Reading | null; record: PileRecord };
 
+/** A slot whose row changed while it was being written has two entries, and the later one counts. */
+const rowsOf = (entries: readonly Entry[]): Reading[] =>
+  entries.flatMap(({ row }) => row ?? []).filter((row, at, rows) => row.seq !== rows[at + 1]?.seq);
+
 export type WriteQueue = {
   push(record: PileRecord, row: Reading | null): void;
   /** Writes now if the batch or retry interval has passed. */
@@ -25,6 +29,7 @@ export type WriteQueue = {
   abandonAfter(task: () => Promise<void>): Promise<void>;
   /** How many readings wait behind a failed write. Null while writes work. */
   unsavedCount(): number | null;
+  unsavedRows(): Reading[];
 };
 
 type Options = {
@@ -60,11 +65,12 @@ export function createWriteQueue({
       inFlight = batch.length;
       const { record } = batch.at(-1)!;
       await saveRecord(tx, saved, record);
-      await saveReadings(
-        tx,
-        record.pile.id,
-        batch.flatMap((entry) => entry.row ?? []),
-      );
+      await saveReadings(tx, record.pile.id, rowsOf(batch));
+      for (const event of record.events) {
+        // Rows that came while the crew was being asked now lie in the window after the break.
+        if (event.kind === "turnsLeftOut" && !saved?.events.includes(event))
+          await moveToNextWindow(tx, record.pile.id, event.readingSeq);
+      }
       if (isFirst) await touchJob(tx, record.pile.jobId, now());
       return record;
     });
@@ -129,5 +135,6 @@ export function createWriteQueue({
       const last = entries.findLast((entry) => entry.row)?.row;
       return first && last ? last.seq - first.seq + 1 : 0;
     },
+    unsavedRows: () => rowsOf(entries),
   };
 }

@@ -17,7 +17,7 @@ test("a row holds its average under load, maximum, turns under load, RPM and ang
   site.run(1000, { torque: 7000 });
   site.run(10_000, { torque: 4000, rpm: 18, angle: 1.5 });
   site.step();
-  const live = site.recorder.depthRows();
+  const live = await site.liveRows();
   const { depthRows } = (await site.finish()).summary;
 
   expect(depthRows[1]).toEqual({

@@ -116,6 +116,7 @@ describe("Resume", () => {
       await settle();
       site.press(answer);
       expect(site.state().drive!.breakTurns).toBeNull();
+      expect((await site.liveRows()).at(-1)!.turns).toBeCloseTo(lastRowTurns);
 
       const { summary } = await site.finish();
       expect(summary.totalRotations).toBe(total);

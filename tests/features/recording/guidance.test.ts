@@ -3,6 +3,7 @@ import type { Criteria } from "@/features/jobs/types";
 import { createGuidance } from "@/features/recording/guidance/guidance";
 
 import { ft, ftlbf } from "../../support/figures";
+import { settle } from "../../support/handset";
 import { startedPile } from "../../support/site";
 
 const EDMONDS = { targetTorqueNm: ftlbf(3100), ratingNm: ftlbf(5500) };
@@ -66,9 +67,21 @@ test("a pile that breaks through to no load on its way to the minimum depth has 
 test("judged by the final length, the goal waits until that average reaches the target", async () => {
   const { site, sounds } = await guidedPile({ ...EDMONDS, judgedTorque: "finalLength" });
   site.driveFeet(1000, 3300, 3300);
+  await settle();
   expect(sounds).toEqual([]);
   site.driveFeet(3300);
+  await settle();
   expect(sounds).toEqual(["goalReached"]);
+});
+
+test("the foot that reaches the minimum depth is no goal if it pulls the final length under the target", async () => {
+  const criteria = { ...EDMONDS, judgedTorque: "finalLength", minDepthM: ft(4) } as const;
+  const { site, sounds } = await guidedPile(criteria);
+  site.driveFeet(3150, 3150, 3150);
+  await settle();
+  site.driveFeet(2900);
+  await settle();
+  expect(sounds).toEqual([]);
 });
 
 test("turning without START alerts under load, but not while spinning free", async () => {

@@ -2,8 +2,8 @@ import * as fc from "fast-check";
 
 import { summarisePile } from "@/features/piles/summary";
 
-import { ft } from "../../support/figures";
-import { startedPile } from "../../support/site";
+import { ft, inFtlbf } from "../../support/figures";
+import { startedPile, type Site } from "../../support/site";
 
 test("the live depth log is the whole pile's after every step, undo, typed depth and idle foot", async () => {
   const move = fc.record({
@@ -27,9 +27,40 @@ test("the live depth log is the whole pile's after every step, undo, typed depth
       else site.type(ft(press));
       if (!looks) continue;
       const whole = summarisePile(site.state().drive!.record, await site.rows());
-      expect(site.recorder.depthRows()).toEqual(whole.depthRows);
+      expect(await site.liveRows()).toEqual(whole.depthRows);
     }
     site.handset.file.close();
   });
   await fc.assert(property, { seed: 5, numRuns: 100 });
+});
+
+const liveAverages = async (site: Site) =>
+  (await site.liveRows()).map((row) => inFtlbf(row.averageNm));
+
+test("the live depth log goes on while writes fail, from stored and unsaved readings alike", async () => {
+  const site = await startedPile();
+  site.driveFeet(1000, 2000, 3000);
+  site.turn(2, 3000);
+  await site.recorder.flush();
+  site.handset.disk.full = true;
+  site.turn(2, 5000);
+  site.step();
+  expect(await liveAverages(site)).toEqual([1000, 2000, 3000, 4000]);
+  site.driveFeet(6000);
+  expect(await liveAverages(site)).toEqual([1000, 2000, 3000, 4000, 6000]);
+  expect(site.state().unsavedCount).toBe(300);
+});
+
+test("the live depth log is back after Resume, and is not the next pile's", async () => {
+  const site = await startedPile();
+  site.driveFeet(1000, 2000);
+  await site.recorder.flush();
+  await site.crash();
+  await site.recorder.resumeStranded();
+  expect(await liveAverages(site)).toEqual([1000, 2000]);
+
+  site.driveFeet(3000);
+  await site.finish();
+  site.begin();
+  expect(await site.liveRows()).toEqual([]);
 });

@@ -28,6 +28,19 @@ export async function saveReadings(
   }
 }
 
+/** For a window that is cut in two before this reading. */
+export async function moveToNextWindow(
+  tx: SqlAccess,
+  pileId: string,
+  fromSeq: number,
+): Promise<void> {
+  await tx.query(
+    `UPDATE readings SET window_index = window_index + 1 WHERE pile_id = ? AND seq >= ?
+     AND window_index = (SELECT window_index FROM readings WHERE pile_id = ? AND seq = ?)`,
+    [pileId, fromSeq, pileId, fromSeq],
+  );
+}
+
 export async function readingsFrom(
   db: SqlAccess,
   pileId: string,
@@ -50,11 +63,21 @@ export async function readingsFrom(
   }));
 }
 
-export async function allReadings(db: SqlAccess, pileId: string): Promise<Reading[]> {
+export async function allReadings(db: SqlAccess, pileId: string, fromSeq = 0): Promise<Reading[]> {
   const pages: Reading[][] = [];
-  do pages.push(await readingsFrom(db, pileId, pages.length * ROWS_PER_PAGE, ROWS_PER_PAGE));
+  const nextSeq = (): number => fromSeq + pages.length * ROWS_PER_PAGE;
+  do pages.push(await readingsFrom(db, pileId, nextSeq(), ROWS_PER_PAGE));
   while (pages.at(-1)?.length === ROWS_PER_PAGE);
   return pages.flat();
+}
+
+/** The last reading up to this time, or else the first. It costs the rows that came since. */
+export async function seqAt(db: SqlAccess, pileId: string, t: number): Promise<number> {
+  const [row] = await db.query(
+    "SELECT seq FROM readings WHERE pile_id = ? AND t <= ? ORDER BY seq DESC LIMIT 1",
+    [pileId, t],
+  );
+  return Number(row?.[0] ?? 0);
 }
 
 export async function lastReadingTime(db: SqlAccess, pileId: string): Promise<number | null> {

@@ -36,12 +36,9 @@ export function LiveTimeChart({
 
 /** Deferred, so that a press is painted before the log is drawn again. Null while there is no log. */
 function useDepthLog(): { record: PileRecord; rows: readonly DepthRow[] } | null {
-  const recorder = useRecorder();
   const record = useDeferredValue(useRecording(({ drive }) => drive?.record));
-  return useMemo(() => {
-    const rows = recorder.depthRows();
-    return record && rows.length > 0 ? { record, rows } : null;
-  }, [recorder, record]);
+  const rows = useDeferredValue(useRecording(({ depthLog }) => depthLog.rows));
+  return useMemo(() => (record && rows.length > 0 ? { record, rows } : null), [record, rows]);
 }
 
 export function LiveDepthChart({ job }: { job: Criteria }): ReactElement | null {

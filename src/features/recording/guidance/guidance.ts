@@ -42,16 +42,18 @@ export function createGuidance({ sensor, recorder, cues, soundsOn }: Parts): Gui
 
   function look(signal?: Signal): void {
     const job = followed.at(-1);
-    const { drive } = recorder.store.getState();
+    const { drive, depthLog } = recorder.store.getState();
     const isLive = signal !== undefined || sensor.store.getState().status === "connected";
     if (!job || !isLive || drive?.stranger) return show([]);
 
+    // A new depth must not be judged with the average from before it.
+    const marked = drive && (job.judgedTorque === "finalLength" ? depthLog : drive.record);
     const situation = {
       job,
-      depthM: drive?.record.pile.depthM ?? null,
+      depthM: marked?.marks.at(-1)?.depthM ?? null,
       counting: openWindow(drive?.record.windows ?? []) !== null,
       finalLengthNm: (): number | null =>
-        overFinalLength(recorder.depthRows(), job.finalLengthM).averageNm,
+        drive && overFinalLength(depthLog.rows, job.finalLengthM).averageNm,
     };
     if (signal) lookout.take(signal, situation);
     const { shown, raised } = lookout.judge(situation);
@@ -65,10 +67,10 @@ export function createGuidance({ sensor, recorder, cues, soundsOn }: Parts): Gui
     show([]);
     if (recorder.store.getState().drive && status !== "disconnected") cue("connectionLost");
   });
-  recorder.store.subscribe(({ drive }, before) => {
+  recorder.store.subscribe(({ drive, depthLog }, before) => {
     if (before.drive && !drive) startOver();
     else if (drive?.stranger && !before.drive?.stranger) cue("connectionLost");
-    else if (drive?.record !== before.drive?.record) look();
+    else if (drive?.record !== before.drive?.record || depthLog !== before.depthLog) look();
   });
 
   return {
