@@ -18,8 +18,7 @@ function serialCells({ pile, events }: ReportedPile, cells: Cells): (seq: number
 
 export function readingsSheet(order: ReportOrder, cells: Cells): Sheet {
   const { t } = order.wording;
-  const repeated = outcomeColumns(order, cells);
-  const own: Column<Row>[] = [
+  const columns: Column<Row>[] = [
     { title: t("sensor.serial"), cell: (row) => row.serialCell },
     { title: t("reports.siteTime"), cell: (row) => row.time },
     cells.number(t("reports.elapsed"), 3, (row) => row.elapsedS),
@@ -34,10 +33,10 @@ export function readingsSheet(order: ReportOrder, cells: Cells): Sheet {
   ];
 
   return {
-    columns: [...repeated, ...own],
+    repeated: outcomeColumns(order, cells),
+    columns,
     write(reported, emit, readPages) {
       const { timeZone, startedAt } = reported.pile;
-      const lead = cells.join(repeated, reported) + cells.separator;
       const serialAt = serialCells(reported, cells);
       const timeAt = siteTimeWriter(timeZone);
       const rowOf = (reading: Reading): Row => ({
@@ -46,9 +45,7 @@ export function readingsSheet(order: ReportOrder, cells: Cells): Sheet {
         time: timeAt(reading.t),
         elapsedS: (reading.t - startedAt) / 1000,
       });
-      return readPages((page) =>
-        emit(page.map((reading) => lead + cells.join(own, rowOf(reading)))),
-      );
+      return readPages((page) => emit(page.map((reading) => cells.join(columns, rowOf(reading)))));
     },
   };
 }

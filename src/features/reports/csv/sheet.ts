@@ -5,6 +5,8 @@ import type { Cells, Column } from "./cells";
 
 /** The columns that follow the job's and the pile's ID. `emit` takes rows that are joined already. */
 export type Sheet = {
+  /** These come first, and are the same in all of a pile's rows. */
+  repeated?: readonly Column<ReportedPile>[];
   columns: readonly { title: string }[];
   write(
     pile: ReportedPile,

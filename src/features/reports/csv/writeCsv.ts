@@ -31,18 +31,20 @@ export async function writeCsv(
   const { t, formats } = order.wording;
   const cells = cellsFor(formats);
   const sheet = SHEETS[order.content.sheet](order, cells);
-  const identity: Column<ReportedPile>[] = [
+  const repeated: Column<ReportedPile>[] = [
     ...JOB_FIELDS.map((field) => cells.words(t(`jobs.${field}`), () => job[field])),
     cells.words(t("piles.code"), ({ pile }) => pile.pileCode),
     flagsColumn(order, cells),
+    ...(sheet.repeated ?? []),
   ];
 
-  const titles = [...identity, ...sheet.columns].map(({ title }) => cells.text(title));
+  const titles = [...repeated, ...sheet.columns].map(({ title }) => cells.text(title));
   await append(BYTE_ORDER_MARK + titles.join(cells.separator) + ROW_END);
   await source.forEachPile((pile, readPages) => {
-    const lead = cells.join(identity, pile) + cells.separator;
-    const emit = (rows: string[]): Promise<void> =>
-      append(rows.map((row) => lead + row + ROW_END).join(""));
+    const lead = cells.join(repeated, pile) + cells.separator;
+    async function emit(rows: string[]): Promise<void> {
+      if (rows.length > 0) await append(lead + rows.join(ROW_END + lead) + ROW_END);
+    }
     return sheet.write(pile, emit, readPages);
   });
 }
