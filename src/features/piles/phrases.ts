@@ -6,6 +6,7 @@ import { stopwatch } from "@/lib/formats";
 import type { Quantity } from "@/lib/units";
 
 import type { Assessment, Check } from "./assessment";
+import { serialsOf, type SensorRecord } from "./record";
 import { totalRotations } from "./rotations";
 import type { Flag, Pile, PileEvent, PileSummary, RotationWindow } from "./types";
 
@@ -139,8 +140,14 @@ export function locationPhrase(
   return `${place.join(formats.decimalMark === "," ? "; " : ", ")}${accuracy}`;
 }
 
-export function sensorPhrase({ t }: Wording, { deviceType, deviceSerial }: Pile): string | null {
-  return deviceType && `${t(`sensor.${deviceType}`)} ${deviceSerial ?? ""}`.trim();
+/** Each sensor that measured these piles, once. A pile stores only its last sensor's type. */
+export function sensorsPhrase({ t }: Wording, records: readonly SensorRecord[]): string | null {
+  const typeOf = new Map(records.map(({ pile }) => [pile.deviceSerial, pile.deviceType]));
+  const names = [...new Set(records.flatMap(serialsOf))].map((serial) => {
+    const type = typeOf.get(serial);
+    return type ? `${t(`sensor.${type}`)} ${serial}`.trim() : serial;
+  });
+  return names.join(", ") || null;
 }
 
 export const isNote = (event: PileEvent): boolean => NOTE_KINDS.some((kind) => kind === event.kind);

@@ -29,6 +29,14 @@ export function latestTime({ pile, windows, marks, events }: PileRecord): number
   );
 }
 
+export type SensorRecord = Pick<PileRecord, "pile" | "events">;
+
+/** Of each sensor that measured the pile, in turn. */
+export function serialsOf({ pile, events }: SensorRecord): string[] {
+  const serials = [...events.map((event) => event.formerSerial), pile.deviceSerial];
+  return serials.filter((serial) => serial !== null);
+}
+
 export function tipElevationM({ groundElevationM, depthM }: Pile): number | null {
   return groundElevationM === null || depthM === null ? null : groundElevationM - depthM;
 }

@@ -81,7 +81,7 @@ test("a peak between two stored readings is in the file, so its maximum is the p
   expect(rows.at(-1)).toMatchObject({ "Torque (ft·lbf)": "3000.0", "Peak (ft·lbf)": "7000.0" });
 });
 
-test("each reading names the sensor that sent it", async () => {
+test("each reading names the sensor that sent it, and its pile names them all", async () => {
   const site = await startedPile();
   site.device.serial = "HX-0099";
   site.send();
@@ -90,6 +90,8 @@ test("each reading names the sensor that sent it", async () => {
   await site.finish();
   const { rows } = await officeAt(site).csv();
   expect(rows.map((row) => row.Serial)).toEqual(["HX-0042", "HX-0099"]);
+  const piles = await officeAt(site).csv({ sheet: "piles" });
+  expect(piles.rows.map((row) => row.Serial)).toEqual(["HX-0042, HX-0099"]);
 });
 
 test("times are the site's, wherever the report is made, and follow a change of clocks", async () => {

@@ -42,6 +42,16 @@ test("a bare job has no empty field, section or needless definition, but does ha
   expect(text).toContain("ENGINEER OR INSPECTOR, DATE");
 });
 
+test("a sensor that was changed in mid-pile is still named, on the first page and on the pile's", async () => {
+  const site = await startedPile();
+  site.device.serial = "HX-0099";
+  site.send();
+  site.press("adoptStranger");
+  await site.finish();
+  const { text } = await officeAt(site).pdf();
+  expect(text.match(/SENSOR HX-0042, Hub HX-0099/g)).toHaveLength(2);
+});
+
 test("every text of the job is printed, as text", async () => {
   const site = await openSite();
   site.device.serial = "<i>HX</i>";

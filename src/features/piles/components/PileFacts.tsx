@@ -12,12 +12,13 @@ import {
   finalLengthPhrase,
   locationPhrase,
   readingsPhrase,
-  sensorPhrase,
+  sensorsPhrase,
 } from "../phrases";
 import { tipElevationM } from "../record";
 import type { PileView } from "./pileView";
 
-export function PileFacts({ job, record: { pile, summary }, assessment }: PileView): ReactElement {
+export function PileFacts({ job, record, assessment }: PileView): ReactElement {
+  const { pile, summary } = record;
   const wording = useWording();
   const { t, formats } = wording;
   const { averageNm, advancePerTurnM } = assessment.finalLength;
@@ -55,7 +56,7 @@ export function PileFacts({ job, record: { pile, summary }, assessment }: PileVi
       <Line label={t("piles.location")} value={locationPhrase(wording, pile)} />
       <Line label={t("piles.started")} value={moment(pile.startedAt)} />
       <Line label={t("piles.finished")} value={moment(pile.endedAt ?? pile.startedAt)} />
-      <Line label={t("piles.sensor")} value={sensorPhrase(wording, pile) ?? NO_FIGURE} />
+      <Line label={t("piles.sensor")} value={sensorsPhrase(wording, [record]) ?? NO_FIGURE} />
       <Line label={t("piles.readings")} value={readingsPhrase(wording, pile, summary)} />
     </>
   );

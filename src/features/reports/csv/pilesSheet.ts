@@ -1,5 +1,5 @@
 import { finalLengthPhrase, resultPhrase } from "@/features/piles/phrases";
-import { tipElevationM } from "@/features/piles/record";
+import { serialsOf, tipElevationM } from "@/features/piles/record";
 
 import type { ReportedPile, ReportOrder } from "../types";
 import type { Cells, Column } from "./cells";
@@ -45,7 +45,7 @@ export function pilesSheet(order: ReportOrder, cells: Cells): Sheet {
     figure(t("piles.groundElevation"), "depth", ({ pile }) => pile.groundElevationM),
     figure(t("piles.tipElevation"), "depth", ({ pile }) => tipElevationM(pile)),
     words(t("sensor.deviceType"), ({ pile }) => pile.deviceType && t(`sensor.${pile.deviceType}`)),
-    words(t("sensor.serial"), ({ pile }) => pile.deviceSerial),
+    words(t("sensor.serial"), (record) => serialsOf(record).join(", ")),
     number(t("piles.readings"), 0, ({ summary }) => summary.readingCount),
     number(t("sensor.dropped"), 0, ({ pile }) => pile.droppedCount),
     words(t("jobs.notes"), ({ pile }) => pile.notes),

@@ -1,3 +1,6 @@
+import { sensorsPhrase } from "@/features/piles/phrases";
+import type { SensorRecord } from "@/features/piles/record";
+
 import type { PileSource } from "../source";
 import type { Moment, ReportOrder } from "../types";
 import { escaped } from "./layout/boxes";
@@ -23,9 +26,11 @@ export async function composeDocument(
   const frame = frameOf(paper);
   const pilePages: PageBody[] = [];
   const pagesBefore = new Map<string, number>();
+  const measured: SensorRecord[] = [];
 
   await source.forEachPile(async (reported, readPages) => {
-    const { pile } = reported;
+    const { pile, events } = reported;
+    measured.push({ pile, events });
     const runs = pileRuns(order, frame, reported);
     if (content.withReadings) {
       runs.push(layOutReadings(await tableOfSeconds(wording, pile, readPages), frame));
@@ -35,9 +40,10 @@ export async function composeDocument(
     for (const html of cutPages(runs, frame)) pilePages.push({ html, topic });
   });
 
+  const sensors = sensorsPhrase(wording, measured);
   function cutOpening(firstPilePage: number): string[] {
     const pageOf = (pileId: string): number => firstPilePage + (pagesBefore.get(pileId) ?? 0);
-    return cutPages(openingRuns(order, frame, source, pageOf), frame);
+    return cutPages(openingRuns(order, frame, source, sensors, pageOf), frame);
   }
   // The page column is as wide for one number as for another, so a first cut gives the length.
   const opening = cutOpening(cutOpening(1).length + 1);

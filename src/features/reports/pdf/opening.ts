@@ -1,6 +1,6 @@
 import { greatest, least } from "d3-array";
 
-import { judgedPhrase, rangePhrase, sensorPhrase } from "@/features/piles/phrases";
+import { judgedPhrase, rangePhrase } from "@/features/piles/phrases";
 import type { Quantity } from "@/lib/units";
 
 import { hasOldCalibration, tallyPhrase } from "../phrases";
@@ -38,11 +38,14 @@ function calibrationPhrase(
   return count === 0 ? day : `${day}\n${wording.t("reports.oldCalibrationFor", { count })}`;
 }
 
-function jobFields(order: ReportOrder, piles: readonly AssessedPile[]): Field[] {
+function jobFields(
+  order: ReportOrder,
+  piles: readonly AssessedPile[],
+  sensors: string | null,
+): Field[] {
   const { job, wording } = order;
   const { t } = wording;
   const { companyName } = order.company;
-  const sensors = new Set(piles.flatMap(({ pile }) => sensorPhrase(wording, pile) ?? []));
   return [
     [t("settings.companyName"), headName(order) === companyName ? null : companyName],
     [t("jobs.client"), job.client],
@@ -56,7 +59,7 @@ function jobFields(order: ReportOrder, piles: readonly AssessedPile[]): Field[] 
     [t("jobs.depthDatum"), job.depthDatum],
     [t("jobs.pileSpec"), job.pileSpec],
     [t("jobs.equipment"), job.equipment],
-    [t("piles.sensor"), [...sensors].join(", ")],
+    [t("piles.sensor"), sensors],
     [t("jobs.calibratedOn"), calibrationPhrase(order, piles)],
   ];
 }
@@ -84,6 +87,7 @@ export function openingRuns(
   order: ReportOrder,
   frame: Frame,
   source: PileSource,
+  sensors: string | null,
   pageOf: (pileId: string) => number,
 ): Run[] {
   const { job, wording } = order;
@@ -92,7 +96,7 @@ export function openingRuns(
   const criteria = fieldRows(criteriaFields(order), 4);
   return [
     textRun(frame, isLong ? "heading" : "title", job.name),
-    ...fieldRuns(frame, jobFields(order, piles), 3),
+    ...fieldRuns(frame, jobFields(order, piles, sensors), 3),
     cellRun(frame, criteria.length > 0 ? [panel(stack(...criteria), "shaded")] : []),
     summaryRun(order, frame, tallyPhrase(wording, source), piles, pageOf),
     wideField(frame, [wording.t("jobs.notes"), job.notes]),

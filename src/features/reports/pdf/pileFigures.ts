@@ -7,12 +7,12 @@ import {
   finalLengthPhrase,
   locationPhrase,
   readingsPhrase,
-  sensorPhrase,
+  sensorsPhrase,
 } from "@/features/piles/phrases";
 import { tipElevationM } from "@/features/piles/record";
 import type { Quantity } from "@/lib/units";
 
-import type { AssessedPile, ReportOrder } from "../types";
+import type { AssessedPile, ReportedPile, ReportOrder } from "../types";
 import { across, escaped, gridRows, panel, text, type Cell } from "./layout/boxes";
 import { labelled, type Field } from "./layout/fields";
 import { TYPE, widestPt } from "./layout/type";
@@ -60,7 +60,7 @@ export function checkPanels({ wording, job }: ReportOrder, { assessment }: Asses
 
 export function pileFields(
   { wording, job }: ReportOrder,
-  { pile, summary, assessment }: AssessedPile,
+  { pile, events, summary, assessment }: ReportedPile,
 ): Field[] {
   const { t, formats } = wording;
   const { finalLength, checks } = assessment;
@@ -78,7 +78,7 @@ export function pileFields(
     [t("piles.finished"), stamp(pile.endedAt)],
     [t("piles.location"), locationPhrase(wording, pile)],
     [t("piles.readings"), readingsPhrase(wording, pile, summary)],
-    [t("piles.sensor"), sensorPhrase(wording, pile)],
+    [t("piles.sensor"), sensorsPhrase(wording, [{ pile, events }])],
     [t("piles.angleRange"), angleRangePhrase(wording, summary)],
     [t("piles.finalAngle"), formats.withUnit("angle", summary.finalAngleDeg)],
     [t("piles.plannedDepth"), length(pile.plannedDepthM)],
