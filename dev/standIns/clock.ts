@@ -3,6 +3,15 @@ import type { Clock } from "@/services/types";
 
 const STORAGE_KEY = "rig.wallLeadMs";
 
+declare global {
+  /** Set before the page loads, it holds the app's clocks at that moment. Only the rig moves them. */
+  var clockHeldAtMs: number | undefined;
+}
+
+const heldAtMs = globalThis.clockHeldAtMs;
+const source =
+  heldAtMs === undefined ? realClock : { monotonicMs: () => 0, wallMs: () => heldAtMs };
+
 let monotonicLeadMs = 0;
 // A phone's clock does not jump back when the app restarts.
 let wallLeadMs = Number(sessionStorage.getItem(STORAGE_KEY));
@@ -10,8 +19,8 @@ addEventListener("pagehide", () => sessionStorage.setItem(STORAGE_KEY, String(wa
 
 export const clock: Clock = {
   ...realClock,
-  monotonicMs: () => realClock.monotonicMs() + monotonicLeadMs,
-  wallMs: () => realClock.wallMs() + Math.round(wallLeadMs),
+  monotonicMs: () => source.monotonicMs() + monotonicLeadMs,
+  wallMs: () => source.wallMs() + Math.round(wallLeadMs),
 };
 
 export const clockControls = {

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { figure, openApp, shown, stored, storedReadings, tap } from "./support/app";
+import { figure, holdClock, openApp, shown, stored, storedReadings, tap } from "./support/app";
 import { FIXTURE, pickBackup } from "./support/backup";
 import { expect, test } from "./support/fixtures";
 
@@ -33,6 +33,7 @@ test("a backup restores into a fresh install with equal data, and only once", as
   const backup = await backUp(page);
 
   const fresh = await browser.newPage();
+  await holdClock(fresh);
   await openApp(fresh);
   await tap(fresh, "Settings");
   await pickBackup(fresh, backup);

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import {
+  advanceClock,
   button,
   choose,
   createJob,
@@ -146,7 +147,7 @@ test("each alert shows and sounds once, and with sounds off only vibrates", asyn
   await expect(figure(page, "alert-nearRating")).toBeVisible();
   await send(page, ...foot(4, 5600));
   await expect(figure(page, "alert-overRating")).toBeVisible();
-  await page.evaluate(() => rig.clock.advance(4000));
+  await advanceClock(page, 4000);
   await expect
     .poll(() => sounds(page))
     .toEqual(["notCounting", "goalReached", "nearRating", "overRating", "connectionLost"]);

@@ -1,7 +1,7 @@
 import { button, createJob, figure, finishPile, openPile, tap, typeDepth } from "./support/app";
 import { expect, test } from "./support/fixtures";
 
-test.use({ viewport: { width: 1280, height: 900 } });
+test.use({ viewport: { width: 1280, height: 900 }, realTime: true });
 
 test("a new user of the dev entry watches a simulated pile go in, and finds it after a reload", async ({
   page,

@@ -1,4 +1,5 @@
 import {
+  advanceClock,
   button,
   choose,
   createJob,
@@ -95,6 +96,7 @@ test("a new job starts from another's details, without its number or over what w
     "Target torque": "5000",
   });
   await tap(page, "Back");
+  await advanceClock(page, 60_000);
   await tap(page, "New job");
   await fill(page, { "Job name": "Fundação Müller", Client: "Parks" });
   await choose(page, "Copy details from", "Alder Street");

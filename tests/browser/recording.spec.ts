@@ -1,4 +1,5 @@
 import {
+  advanceClock,
   button,
   createJob,
   field,
@@ -7,6 +8,7 @@ import {
   finishPile,
   openApp,
   openPile,
+  RETRY_MS,
   send,
   shown,
   startPile,
@@ -101,7 +103,7 @@ test("acceptance 7: a lost connection keeps the readings and the window, and the
 }) => {
   await startPile(page, 10);
   await send(page, ...turning(10, 11));
-  await page.evaluate(() => rig.clock.advance(4000));
+  await advanceClock(page, 4000);
   await expect(figure(page, "link-badge")).toContainText("Connection lost");
   await expect(figure(page, "live-torque")).toHaveText("—");
   await expect(figure(page, "count-state")).toHaveText("Still open");
@@ -132,6 +134,8 @@ test("Device connect shows the sensor, counts bad messages, retries, and takes a
   await expect(figure(page, "link-state")).toHaveText("Connection error");
   await page.evaluate(() => rig.sensor.refuse(false));
   await tap(page, "Retry");
+  await expect(figure(page, "link-state")).toContainText("Connecting");
+  await advanceClock(page, RETRY_MS);
   await send(page);
   await page.evaluate(() => rig.sensor.sendGarbage());
   await expect(figure(page, "link-state")).toHaveText("No valid readings");
@@ -145,6 +149,7 @@ test("Device connect shows the sensor, counts bad messages, retries, and takes a
   await tap(page, "Save");
   await expect(page.getByRole("alert")).toHaveCount(2);
   await fill(page, { Host: " 127,0,0,001 ", Port: "9000" });
+  await advanceClock(page, RETRY_MS);
   await tap(page, "Save");
   await expect
     .poll(() => page.evaluate(() => rig.sensor.lastDialled()))

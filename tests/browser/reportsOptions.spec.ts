@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import {
+  advanceClock,
   button,
   createJob,
   figure,
@@ -62,9 +63,8 @@ test("a job whose only pile is still recording has nothing to report yet", async
 test("a report holds today's piles or the ticked ones, and says how many of the job's they are", async ({
   page,
 }) => {
-  await page.clock.install({ time: new Date("2027-01-07T09:00-05:00") });
   await jobWithPile(page);
-  await page.evaluate(() => rig.clock.advance(24 * 3_600_000));
+  await advanceClock(page, 24 * 3_600_000);
   await recordPile(page);
   await recordPile(page);
   await tap(page, "Generate report");

@@ -1,10 +1,12 @@
 import {
+  advanceClock,
   button,
   createJob,
   figure,
   finishPile,
   openApp,
   openPile,
+  RETRY_MS,
   send,
   shown,
   startPile,
@@ -55,7 +57,7 @@ test("after a reload in mid-window, Finish closes at the last stored reading", a
 test("turns made during a long break can be left out", async ({ page }) => {
   await page.reload();
   await expect(button(page, "Resume")).toBeVisible();
-  await page.evaluate(() => rig.clock.advance(20 * 60_000));
+  await advanceClock(page, 20 * 60_000);
   await tap(page, "Resume");
   await send(page, { rotations: 100 }, ...turning(100, 102));
   await expect(page.getByRole("alertdialog")).toContainText(
@@ -78,6 +80,7 @@ test("while writes fail a banner counts, Finish refuses, and nothing is lost onc
   await expect(figure(page, "unsaved-banner")).toContainText("150");
 
   await page.evaluate(() => rig.storage.failWrites(false));
+  await advanceClock(page, RETRY_MS);
   await expect(figure(page, "unsaved-banner")).toBeHidden();
   await expect(shown(page, "The pile is not finished yet")).toBeHidden();
   expect(await storedReadings(page)).toBe(350);

@@ -1,6 +1,8 @@
-import { expect, type Page } from "@playwright/test";
+import { expect, type BrowserContext, type Page } from "@playwright/test";
 
 export const NM_PER_FTLBF = 1 / 0.737562;
+/** How long the app waits before it dials again, or tries a failed write again. */
+export const RETRY_MS = 1000;
 
 export type Sent = Partial<{
   torque: number;
@@ -26,6 +28,13 @@ export async function fill(page: Page, fields: Record<string, string>) {
 
 export const choose = (page: Page, name: string, label: string) =>
   page.getByRole("combobox", { name, exact: true }).selectOption({ label });
+
+/** The app's time then passes only when a test says, so a slow step is never a lost signal. */
+export const holdClock = (target: BrowserContext | Page) =>
+  target.addInitScript(() => (globalThis.clockHeldAtMs = Date.parse("2026-10-20T10:00-04:00")));
+
+export const advanceClock = (page: Page, ms: number) =>
+  page.evaluate((step) => rig.clock.advance(step), ms);
 
 export async function openApp(page: Page) {
   await page.goto("/?bare");

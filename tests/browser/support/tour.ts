@@ -3,7 +3,7 @@ import { expect, type Page } from "@playwright/test";
 import * as messages from "@/i18n/messages";
 import type { Language } from "@/lib/locale";
 
-import { button, field, figure, send, tap, turning } from "./app";
+import { advanceClock, button, field, figure, RETRY_MS, send, tap, turning } from "./app";
 import { FIXTURE, pickBackup } from "./backup";
 
 type Visit = (name: string) => Promise<void>;
@@ -56,7 +56,8 @@ export async function tour(page: Page, language: Language, visit: Visit) {
     const brisk = { extensionMs: 30_000 };
     const scripts = [brisk, { ...brisk, ground: "soft" as const }, { ...brisk, gapMs: 9000 }];
     const site = { latitude: 47.80722, longitude: -122.37906 };
-    return rig.samples.recordJob({ job, piles: scripts, site, startedAt: Date.now() - 7_200_000 });
+    const startedAt = rig.clock.wallMs() - 7_200_000;
+    return rig.samples.recordJob({ job, piles: scripts, site, startedAt });
   }, FULL_JOB);
   await see("jobs-full", figure(page, "job-row").first());
   await field(page, say(jobs.search)).fill("zzz");
@@ -115,8 +116,9 @@ export async function tour(page: Page, language: Language, visit: Visit) {
   await see("device-address", field(page, say(sensor.port)));
   await press(common.cancel);
 
-  // Readings keep coming in real time, however long a visit takes.
-  const feed = await page.evaluate(() => setInterval(() => rig.sensor.step(100), 100));
+  await advanceClock(page, RETRY_MS);
+  await page.waitForFunction(() => rig.sensor.isConnected());
+  await page.evaluate(() => rig.sensor.fastForward(1000));
   await see(
     "device-connected",
     figure(page, "link-state").filter({ hasText: say(sensor.connected) }),
@@ -152,7 +154,6 @@ export async function tour(page: Page, language: Language, visit: Visit) {
   await see("job-with-recording", figure(page, "recording-bar"));
   await figure(page, "recording-bar").click();
 
-  await page.evaluate((timer) => clearInterval(timer), feed);
   await send(page, ...turning(123_456, 123_456.1, { torque: 200_000, angle: -12.5, rpm: 125.5 }));
   await expect(figure(page, "alert-overRating")).toBeInViewport({ ratio: 0.9 });
   await expect(figure(page, "live-torque")).toBeInViewport({ ratio: 0.9 });
@@ -161,8 +162,9 @@ export async function tour(page: Page, language: Language, visit: Visit) {
   await send(page, ...turning(0, 1));
   await see("recording-unsaved", figure(page, "unsaved-banner"));
   await page.evaluate(() => rig.storage.failWrites(false));
+  await advanceClock(page, RETRY_MS);
   await expect(figure(page, "unsaved-banner")).toBeHidden();
-  await page.evaluate(() => rig.clock.advance(21_000));
+  await advanceClock(page, 21_000);
   await see("recording-lost", figure(page, "link-badge").filter({ hasText: say(sensor.lost) }));
   await send(page, { serial: "HX-0099" });
   await see("recording-other-sensor", button(page, say(recording.adopt)));
