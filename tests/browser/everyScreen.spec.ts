@@ -54,7 +54,8 @@ test("acceptance 12: after switching to German, every screen is in German and fi
         /\{\{|^[a-z]+\.[a-z]\w+$/.test(text) || ENGLISH.some((english) => english.test(text)),
     );
     expect.soft(foreign, `untranslated on ${name}`).toEqual([]);
-    expect.soft(await brokenWords(page), `broken words on ${name}`).toEqual([]);
+    // Lists and large figures take their size from `onLayout`, which comes after they first show.
+    await expect.soft.poll(() => brokenWords(page), `broken words on ${name}`).toEqual([]);
   });
 });
 
