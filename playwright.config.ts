@@ -5,6 +5,25 @@ import { findChromium } from "./dev/server/chromium";
 const port = process.env.PORT || "8097";
 const baseURL = `http://127.0.0.1:${port}`;
 
+/** Chromium heeds only the last `--disable-features`, so ours has to repeat Playwright's. */
+const PLAYWRIGHT_DISABLES = [
+  "AimEnabled",
+  "AvoidCorsURLLoaderRestartOnRedirect",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsFirstBalancedModeAutoEnable",
+  "HttpsUpgrades",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+  "SuppressFullscreenFromUnfocusedView",
+  "TcpPortRandomizationWin",
+  "ThirdPartyStoragePartitioning",
+].join();
+
 export default defineConfig({
   testDir: "tests/browser",
   testMatch: "*.spec.ts",
@@ -28,6 +47,8 @@ export default defineConfig({
         "--disable-gpu",
         "--disable-software-rasterizer",
         "--js-flags=--max-optimized-bytecode-size=0",
+        // Each test's unseen window would load the address bar's pop-ups in a renderer of their own.
+        `--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,${PLAYWRIGHT_DISABLES}`,
       ],
     },
     screenshot: "only-on-failure",
