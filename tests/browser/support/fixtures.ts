@@ -3,7 +3,7 @@ import { test as base, expect } from "@playwright/test";
 import { holdClock } from "./app";
 
 type Fixtures = {
-  /** Lets the app's clock run by itself, for a test that no pause and no date can upset. */
+  /** Lets the app's clock run and its sheets slide, for a test that no pause and no date can upset. */
   realTime: boolean;
   /** Lets console messages and page errors that match pass, for the rest of this test. */
   allowConsole: (expected: RegExp) => void;
@@ -12,6 +12,8 @@ type Fixtures = {
 /** Fails on a console error or warning, a page error, or a request that would leave the origin. */
 export const test = base.extend<Fixtures>({
   realTime: [false, { option: true }],
+  contextOptions: ({ contextOptions, realTime }, provide) =>
+    provide({ ...contextOptions, reducedMotion: realTime ? "no-preference" : "reduce" }),
   async context({ context, realTime }, provide) {
     if (!realTime) await holdClock(context);
     await provide(context);
