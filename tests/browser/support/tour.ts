@@ -172,6 +172,8 @@ export async function tour(page: Page, language: Language, visit: Visit) {
   await page.reload();
   await see("resume", page.getByRole("alertdialog"));
   await press(recording.finish);
+  // While the job loads, Back is another page's, and a tap is lost if that page goes in mid-press.
+  await expect(button(page, say(piles.new))).toBeVisible();
   await press(common.back);
   await press(settings.title);
   await see("settings");
