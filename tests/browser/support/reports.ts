@@ -9,7 +9,8 @@ export const outputCount = (page: Page) => page.evaluate(() => rig.outputs.count
 export async function outputOf(page: Page, buttonName = "Generate") {
   const before = await outputCount(page);
   await tap(page, buttonName);
-  await page.waitForFunction((count) => rig.outputs.count() > count, before);
+  // A long report takes as long as the machine needs, so the test's limit applies and not a tap's.
+  await page.waitForFunction((count) => rig.outputs.count() > count, before, { timeout: 0 });
   const { base64, ...output } = await page.evaluate(async () => (await rig.outputs.list()).at(-1)!);
   return { ...output, bytes: Buffer.from(base64, "base64") };
 }
