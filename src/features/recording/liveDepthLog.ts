@@ -44,7 +44,8 @@ export function logDepthLive({ readingsSince, onLog }: Parts): DepthLogger {
 
   async function extended(drive: Drive): Promise<DepthRow[] | null> {
     const { record } = drive;
-    const at = record.marks.length - OPEN_ROWS - 1;
+    // After presses in quick succession, the log is several marks behind.
+    const at = Math.min(record.marks.length, log.marks.length + 1) - OPEN_ROWS - 1;
     const anchor = at > 0 ? record.marks[at] : undefined;
     const deepens = [log, record].every(({ marks }) => onlyDeepen(marks.slice(at - 1)));
     const settled = log.rows.findIndex((row) => row.fromM === anchor?.depthM);
@@ -53,7 +54,8 @@ export function logDepthLive({ readingsSince, onLog }: Parts): DepthLogger {
     const open = (await rowsSince(anchor.t, drive)).filter(
       (row) => row.fromM >= anchor.depthM && row.averageNm !== null,
     );
-    return open.length === OPEN_ROWS ? [...log.rows.slice(0, settled), ...open] : null;
+    const isWhole = open.length === record.marks.length - at - 1;
+    return isWhole ? [...log.rows.slice(0, settled), ...open] : null;
   }
 
   async function rowsOf(drive: Drive): Promise<DepthRow[]> {

@@ -64,3 +64,14 @@ test("the live depth log is back after Resume, and is not the next pile's", asyn
   site.begin();
   expect(await site.liveRows()).toEqual([]);
 });
+
+test("marks read only the readings of the rows that they change, however many come at once", async () => {
+  const site = await startedPile();
+  site.driveFeet(...Array(10).fill(1000));
+  await site.liveRows();
+  const query = jest.spyOn(site.db, "query");
+  site.driveFeet(2000, 3000);
+  expect((await liveAverages(site)).slice(-3)).toEqual([1000, 2000, 3000]);
+  const read = await Promise.all(query.mock.results.map(({ value }) => value));
+  expect(Math.round(read.flat().length / 200)).toBe(3);
+});
