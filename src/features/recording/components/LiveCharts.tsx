@@ -10,7 +10,7 @@ import { useWording } from "@/i18n/wording";
 
 import { useRecorder, useRecording } from "../hooks/useRecorder";
 
-/** Redrawn on the recorder's beat, never for a single reading. */
+/** Redrawn on the recorder's beat, never for a single reading or press. */
 export function LiveTimeChart({
   job,
   untitled,
@@ -20,7 +20,7 @@ export function LiveTimeChart({
 }): ReactElement | null {
   const recorder = useRecorder();
   const beatT = useRecording((state) => state.beatT);
-  const record = useRecording(({ drive }) => drive?.record);
+  const record = recorder.store.getState().drive?.record;
   if (!record) return null;
   return (
     <TimeChartPanel

@@ -6,23 +6,24 @@ import { PileRow } from "@/features/piles/components/PileRow";
 import { totalRotations } from "@/features/piles/rotations";
 import { useWording } from "@/i18n/wording";
 
-import { useRecording } from "../hooks/useRecorder";
+import { useRecorder, useRecording } from "../hooks/useRecorder";
 
 export function RecordingRow({ onOpen }: { onOpen(): void }): ReactElement | null {
   const { t } = useWording();
-  // Job detail stays mounted under the recording screen, where following readings would be waste.
+  // Job detail stays mounted under the recording screen, where following the pile would be waste.
   const isFocused = useIsFocused();
-  const pile = useRecording((state) => state.drive?.record.pile);
-  const drive = useRecording((state) => (isFocused ? state.drive : null));
-  if (!pile) return null;
+  useRecording(({ drive }) => (isFocused ? drive : drive?.record.pile.id));
+  const { drive } = useRecorder().store.getState();
+  if (!drive) return null;
 
-  const live = drive && {
+  const pile = {
+    ...drive.record.pile,
     maxTorqueNm: drive.maxTorqueNm,
     totalRotations: totalRotations(drive.record.windows, drive.last?.count),
   };
   return (
     <PileRow
-      pile={{ ...pile, ...live }}
+      pile={pile}
       tag={<Tag tone="neutral" icon="activity" text={t("result.recording")} />}
       onOpen={onOpen}
     />
